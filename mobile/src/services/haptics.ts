@@ -1,0 +1,5 @@
+export type Feel = 'tap' | 'select' | 'success' | 'error';
+
+export interface Haptics {
+  play(feel: Feel): void;
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { inForce } from './dated';
+import {
+  amountSchema,
+  idSchema,
+  instantSchema,
+  localDateSchema,
+  nameSchema,
+  type LocalDate,
+} from './fields';
+import { payRulesSchema } from './payRules';
+
+const from = localDateSchema.nullable();
+const datedAmountSchema = z.object({ from, amount: amountSchema });
+const datedRulesSchema = payRulesSchema.extend({ from });
+
+const rateSchema = z.object({
+  id: idSchema,
+  /** Empty for a job's base rate, which the app names in the user's language. */
+  label: z.string(),
+  /** Per hour, or per shift when that is the job's rate type. */
+  amounts: z.tuple([datedAmountSchema], datedAmountSchema),
+});
+
+export const jobSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  color: z.string().regex(/^#[0-9A-F]{6}$/i),
+  defaultRateId: idSchema,
+  rates: z.array(rateSchema).min(1),
+  rules: z.tuple([datedRulesSchema], datedRulesSchema),
+  archived: z.boolean(),
+  createdAt: instantSchema,
+});
+
+export type Rate = z.infer<typeof rateSchema>;
+export type Job = z.infer<typeof jobSchema>;
+
+export function rateAmountOn(
+  job: Job,
+  rateId: string,
+  date: LocalDate,
+): number {
+  const rate = job.rates.find(({ id }) => id === rateId);
+  if (!rate) {
+    throw new Error(`Job ${job.id} has no rate ${rateId}`);
+  }
+  return inForce(rate.amounts, date).amount;
+}
