@@ -1,0 +1,59 @@
+const path = require('node:path');
+
+const transform = {
+  '\\.(js|mjs|ts|tsx)$': [
+    'babel-jest',
+    { configFile: path.join(__dirname, 'mobile/babel.config.js') },
+  ],
+};
+
+/** Libraries published as Flow, TypeScript or ES modules. The rest run as they are. */
+const untranspiled = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@formatjs',
+  '@gorhom',
+  '@notifee',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const common = {
+  transform,
+  transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join('|')})/)`],
+  modulePathIgnorePatterns: ['<rootDir>/mobile/(android|ios|vendor)/'],
+};
+
+const platform = process.env.PLATFORM ?? 'ios';
+
+module.exports = {
+  // The first test of a file also compiles the app when Jest's cache is cold.
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{packages,dev}/**/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.ts'],
+    },
+    {
+      ...common,
+      displayName: platform,
+      preset: '@react-native/jest-preset',
+      haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/{mobile,test/screens}/**/*.test.{ts,tsx}'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/support/mockLibraries.ts',
+        '<rootDir>/test/support/failOnConsole.ts',
+      ],
+    },
+  ],
+};
