@@ -1,0 +1,36 @@
+import type { LocalDate } from '@shiftworth/records';
+import { DAY } from './units';
+
+/** A date as days since 1970-01-01, for arithmetic. */
+export type DayNumber = number;
+
+export function dayNumberOf(date: LocalDate): DayNumber {
+  return Date.parse(date) / DAY;
+}
+
+export function dateOfDay(day: DayNumber): LocalDate {
+  return new Date(day * DAY).toISOString().slice(0, 10);
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return dateOfDay(dayNumberOf(date) + days);
+}
+
+/** A day that the new month lacks becomes its last. */
+export function addMonths(date: LocalDate, months: number): LocalDate {
+  const start = new Date(date);
+  const year = start.getUTCFullYear();
+  const month = start.getUTCMonth() + months;
+  const sameDay = Date.UTC(year, month, start.getUTCDate());
+  const lastDay = Date.UTC(year, month + 1, 0);
+  return dateOfDay(Math.min(sameDay, lastDay) / DAY);
+}
+
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+  return dayNumberOf(to) - dayNumberOf(from);
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}

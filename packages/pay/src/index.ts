@@ -1,0 +1,22 @@
+export { addDays, addMonths, daysBetween, weekdayOf } from './calendar/dates';
+export {
+  datesIn,
+  isWithin,
+  periodOf,
+  type PeriodUnit,
+} from './calendar/periods';
+export { DAY, HOUR, MINUTE, SECOND } from './calendar/units';
+export {
+  clockTimeOf,
+  instantAt,
+  isTimeZone,
+  localDateOf,
+} from './calendar/zones';
+export { currentRate, type CurrentRate } from './currentRate';
+export { mergeLines } from './mergeLines';
+export type { PayLine, PayLineKind } from './payLine';
+export type { PricedShift } from './pricedShift';
+export { priceAsEarned, priceShifts } from './priceShifts';
+export { pricingRange } from './pricingRange';
+export { roundMoney } from './roundMoney';
+export { totalsOf, type Totals } from './totalsOf';

@@ -1,0 +1,42 @@
+import { HOUR, MINUTE } from './calendar/units';
+
+export type PayLineKind =
+  | 'regular'
+  | 'overtime'
+  /** The extra for overtime that a per-shift amount has already paid once. */
+  | 'overtimePremium'
+  /** The extra for night time, which another line has already paid once. */
+  | 'night'
+  | 'shift'
+  | 'salary'
+  | 'oncall'
+  | 'h24';
+
+/** One row of a payslip. With a rate, its amount is always hours × rate. */
+export interface PayLine {
+  kind: PayLineKind;
+  minutes: number;
+  /** Per hour, with the multiplier already in it. Null for a flat amount. */
+  rate: number | null;
+  /** Names the rule, as in "Night ×1.25". Null when there is none. */
+  multiplier: number | null;
+  amount: number;
+}
+
+export function hourlyLine(
+  kind: PayLineKind,
+  ms: number,
+  rate: number,
+  multiplier: number | null = null,
+): PayLine {
+  const amount = (ms * rate) / HOUR;
+  return { kind, minutes: ms / MINUTE, rate, multiplier, amount };
+}
+
+export function flatLine(
+  kind: PayLineKind,
+  ms: number,
+  amount: number,
+): PayLine {
+  return { kind, minutes: ms / MINUTE, rate: null, multiplier: null, amount };
+}

@@ -1,0 +1,6 @@
+export function sumOf<T>(
+  items: readonly T[],
+  valueOf: (item: T) => number,
+): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
