@@ -1,3 +1,7 @@
+import { Platform } from 'react-native';
+import { AndroidDialog } from './dateTime/AndroidDialog';
+import { IosDialog } from './dateTime/IosDialog';
+
 export interface DateTimeDialogProps {
   mode: 'date' | 'time';
   title: string;
@@ -5,4 +9,9 @@ export interface DateTimeDialogProps {
   value: string;
   onPick(value: string): void;
   onCancel(): void;
+}
+
+export function DateTimeDialog(props: DateTimeDialogProps) {
+  const Dialog = Platform.OS === 'android' ? AndroidDialog : IosDialog;
+  return <Dialog key={props.mode} {...props} />;
 }
