@@ -69,6 +69,16 @@ const hermesGaps = {
 module.exports = [
   { ignores: ['mobile/{android,ios,vendor}/'] },
   ...reactNative,
+  {
+    files: ['**/*.js'],
+    languageOptions: {
+      parserOptions: {
+        babelOptions: {
+          configFile: require.resolve('./mobile/babel.config.js'),
+        },
+      },
+    },
+  },
   { linterOptions: { noInlineConfig: true } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -44,6 +44,12 @@ module.exports = {
       displayName: platform,
       preset: '@react-native/jest-preset',
       haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+      // The sources, which Metro uses too. Babel misses worklets in the CommonJS build.
+      moduleNameMapper: {
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/{mobile,test/screens}/**/*.test.{ts,tsx}'],
       setupFiles: [

@@ -13,7 +13,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  const logged = complaints.splice(0);
+  const logged = [...new Set(complaints.splice(0))];
   if (logged.length > 0) {
     throw new Error(`The test logged:\n\n${logged.join('\n\n')}`);
   }

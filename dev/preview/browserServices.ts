@@ -1,0 +1,19 @@
+import type { Services } from '../../mobile/src/services';
+import { deviceClock } from '../../mobile/src/services/clock';
+import { readDeviceLocale } from '../../mobile/src/services/locale';
+import { createDeviceStorage } from '../../mobile/src/services/storage';
+import { createRecordedHaptics } from '../standIns/recordedHaptics';
+import { createRecordedReminders } from '../standIns/recordedReminders';
+import { createRecordedSplash } from '../standIns/recordedSplash';
+import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
+
+export const browserServices: Services = {
+  // The libraries behind these three have browser builds of their own.
+  storage: createDeviceStorage(),
+  clock: deviceClock,
+  locale: readDeviceLocale(),
+  haptics: createRecordedHaptics(),
+  reminders: createRecordedReminders(),
+  splash: createRecordedSplash(),
+  DateTimeDialog: BrowserDateTimeDialog,
+};

@@ -1,0 +1,2 @@
+export { fill, pick, settle, tap } from './actions';
+export { createPhone, type Phone } from './createPhone';
