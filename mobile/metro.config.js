@@ -1,10 +1,5 @@
 const path = require('node:path');
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { getDefaultConfig } = require('@react-native/metro-config');
 
-const workspaceRoot = path.resolve(__dirname, '..');
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  watchFolders: [workspaceRoot],
-  // Entry files are named from the workspace root, so a debug build can ask for dev/phone/index.
-  server: { unstable_serverRoot: workspaceRoot },
-});
+// The project is the whole workspace, so entry files are named from its root.
+module.exports = getDefaultConfig(path.resolve(__dirname, '..'));

@@ -1,0 +1,2 @@
+// Metro and ESLint look for Babel's settings at the workspace root.
+module.exports = require('./mobile/babel.config');
