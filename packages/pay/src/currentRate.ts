@@ -28,8 +28,7 @@ export function currentRate(
   const tally = createOvertimeTally();
   const earlier = shifts.filter(shift => startOrder(shift, openShift) < 0);
   for (const shift of shiftsInOrder(job, earlier)) {
-    const work = workOf(job, shift, now);
-    tally.add(work, tally.overtimeOf(work));
+    tally.add(workOf(job, shift, now));
   }
 
   const start = Math.max(now, openShift.start);

@@ -1,4 +1,5 @@
 export { addDays, addMonths, daysBetween, weekdayOf } from './calendar/dates';
+export { isTimeZone } from './calendar/offsets';
 export {
   datesIn,
   isWithin,
@@ -6,12 +7,7 @@ export {
   type PeriodUnit,
 } from './calendar/periods';
 export { DAY, HOUR, MINUTE, SECOND } from './calendar/units';
-export {
-  clockTimeOf,
-  instantAt,
-  isTimeZone,
-  localDateOf,
-} from './calendar/zones';
+export { clockTimeOf, instantAt, localDateOf } from './calendar/zones';
 export { currentRate, type CurrentRate } from './currentRate';
 export { mergeLines } from './mergeLines';
 export type { PayLine, PayLineKind } from './payLine';

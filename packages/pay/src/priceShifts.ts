@@ -41,8 +41,7 @@ function priceJob(
   const tally = createOvertimeTally();
   return shiftsInOrder(job, shifts).map(shift => {
     const work = workOf(job, shift, now);
-    const otMs = tally.overtimeOf(work);
-    tally.add(work, otMs);
+    const otMs = tally.add(work);
     return priceWork(work, otMs);
   });
 }

@@ -5,7 +5,7 @@ import {
   type LocalDate,
 } from '@shiftworth/records';
 import { joinRanges, periodOf } from './calendar/periods';
-import { salaryPeriodOf } from './rules/salaryPeriod';
+import { salaryKeyOf, salaryPeriodOf } from './rules/salaryPeriod';
 import { splitAtRuleChanges } from './rules/splitAtRuleChanges';
 
 /**
@@ -26,12 +26,15 @@ function wholeWeeks(job: Job, range: DateRange): DateRange {
     .map(date => periodOf('week', date, inForce(job.rules, date).weekStartsOn))
     .reduce(joinRanges, range);
   // When the week's first day has changed, the days added may be mid-week too.
-  return weeks.from < range.from ? wholeWeeks(job, weeks) : weeks;
+  return weeks.from < range.from
+    ? wholeWeeks(job, { ...range, from: weeks.from })
+    : weeks;
 }
 
 function wholeSalaryPeriods(job: Job, range: DateRange): DateRange {
   return edgesOf(job, range)
-    .map(date => salaryPeriodOf(job, date) ?? range)
+    .filter(date => salaryKeyOf(job, date) !== null)
+    .map(date => salaryPeriodOf(job, date))
     .reduce(joinRanges, range);
 }
 

@@ -1,16 +1,11 @@
 import type { ClockTime, Instant, LocalDate } from '@shiftworth/records';
-// The full data set: the smaller builds stop knowing clock changes within years.
-import moment, { type MomentZone } from 'moment-timezone';
 import { dateOfDay, dayNumberOf } from './dates';
+import { offsetSpanAt } from './offsets';
 import type { Span } from './spans';
 import { DAY, HOUR, MINUTE } from './units';
 
 /** What a local clock reads, as milliseconds since it read 1970-01-01 00:00. */
 type WallTime = number;
-
-export function isTimeZone(zone: string): boolean {
-  return moment.tz.zone(zone) !== null;
-}
 
 export function localDateOf(instant: Instant, zone: string): LocalDate {
   return dateOfDay(Math.floor(wallTimeOf(instant, zone) / DAY));
@@ -31,47 +26,28 @@ export function instantAt(
   zone: string,
 ): Instant {
   const wallTime = dayNumberOf(date) * DAY + sinceMidnight(time);
-  const byOldClock = wallTime - offsetAt(wallTime - DAY, zone);
-  const byNewClock = wallTime - offsetAt(wallTime + DAY, zone);
+  const byOldClock = wallTime - offsetSpanAt(wallTime - DAY, zone).offset;
+  const byNewClock = wallTime - offsetSpanAt(wallTime + DAY, zone).offset;
   const showsTime = (instant: Instant) =>
     wallTimeOf(instant, zone) === wallTime;
   return [byOldClock, byNewClock].find(showsTime) ?? byOldClock;
 }
 
-/** What the local clock read during a span: two stretches if it was changed. */
-export function onWallClock({ start, end }: Span, zone: string): Span[] {
-  const offset = offsetAt(start, zone);
-  if (offset === offsetAt(end, zone)) {
-    return [{ start: start + offset, end: end + offset }];
+/** What the local clock read during the spans. A clock change splits one in two. */
+export function onWallClock(spans: readonly Span[], zone: string): Span[] {
+  const readings: Span[] = [];
+  for (const span of spans) {
+    let start = span.start;
+    while (start < span.end) {
+      const { offset, end: nextChange } = offsetSpanAt(start, zone);
+      const end = Math.min(span.end, nextChange);
+      readings.push({ start: start + offset, end: end + offset });
+      start = end;
+    }
   }
-  const change = zoneNamed(zone).untils.find(until => until > start) ?? end;
-  return [
-    { start: start + offset, end: change + offset },
-    ...onWallClock({ start: change, end }, zone),
-  ];
+  return readings;
 }
 
 function wallTimeOf(instant: Instant, zone: string): WallTime {
-  return instant + offsetAt(instant, zone);
-}
-
-/** How far the local clock is ahead of UTC. */
-function offsetAt(instant: Instant, zone: string): number {
-  return -zoneNamed(zone).utcOffset(instant) * MINUTE;
-}
-
-// Finding a zone by name costs moment more than looking an offset up in it.
-const zonesByName = new Map<string, MomentZone>();
-
-function zoneNamed(name: string): MomentZone {
-  return zonesByName.get(name) ?? loadZone(name);
-}
-
-function loadZone(name: string): MomentZone {
-  const zone = moment.tz.zone(name);
-  if (!zone) {
-    throw new Error(`Unknown time zone ${name}`);
-  }
-  zonesByName.set(name, zone);
-  return zone;
+  return instant + offsetSpanAt(instant, zone).offset;
 }

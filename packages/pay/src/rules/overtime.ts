@@ -38,11 +38,14 @@ export function createOvertimeTally() {
     return Math.max(0, work.workedMs - allowanceOf(work));
   }
 
-  function add(work: Work, otMs: number): void {
+  /** Counts the work towards the thresholds, and returns its overtime. */
+  function add(work: Work): number {
+    const otMs = overtimeOf(work);
     if (!dutyPay(work)) {
       const day = dayNumberOf(work.date);
       regularMsByDay.set(day, regularMsIn(day, 1) + work.workedMs - otMs);
     }
+    return otMs;
   }
 
   return { allowanceOf, overtimeOf, add };

@@ -4,26 +4,36 @@ import {
   type Job,
   type LocalDate,
 } from '@shiftworth/records';
-import { daysBetween } from '../calendar/dates';
-import { periodOf } from '../calendar/periods';
+import { dayNumberOf, daysBetween } from '../calendar/dates';
+import { firstDayOfWeek, periodOf } from '../calendar/periods';
 import { sumOf } from '../sumOf';
 import { splitAtRuleChanges } from './splitAtRuleChanges';
 
-/** The week or month a day's salary is paid for. Null if the job had none then. */
-export function salaryPeriodOf(job: Job, date: LocalDate): DateRange | null {
+/** The days that share one salary share a key. Null if the job had none then. */
+export function salaryKeyOf(job: Job, date: LocalDate): string | null {
   const { rateType, fixedPeriod, weekStartsOn } = inForce(job.rules, date);
-  return rateType === 'fixed'
-    ? periodOf(fixedPeriod, date, weekStartsOn)
-    : null;
+  if (rateType !== 'fixed') {
+    return null;
+  }
+  return fixedPeriod === 'month'
+    ? date.slice(0, 7)
+    : String(firstDayOfWeek(dayNumberOf(date), weekStartsOn));
 }
 
-/** A change within the period counts by calendar days. */
-export function salaryFor(job: Job, period: DateRange): number {
-  const salaried = splitAtRuleChanges(job, period).filter(({ from }) => {
-    const paidIn = salaryPeriodOf(job, from);
-    return paidIn?.from === period.from && paidIn.to === period.to;
-  });
-  return sumOf(salaried, part => {
+/** The week or month that a salaried day is paid in. */
+export function salaryPeriodOf(job: Job, date: LocalDate): DateRange {
+  const { fixedPeriod, weekStartsOn } = inForce(job.rules, date);
+  return periodOf(fixedPeriod, date, weekStartsOn);
+}
+
+/** The salary for that period. A change within it counts by calendar days. */
+export function periodSalaryOf(job: Job, date: LocalDate): number {
+  const key = salaryKeyOf(job, date);
+  const period = salaryPeriodOf(job, date);
+  const parts = splitAtRuleChanges(job, period).filter(
+    ({ from }) => salaryKeyOf(job, from) === key,
+  );
+  return sumOf(parts, part => {
     const amount = inForce(job.rules, part.from).fixedAmount ?? 0;
     return amount * (dayCountOf(part) / dayCountOf(period));
   });

@@ -18,7 +18,7 @@ export function spansInWindow(
   const opensAt = sinceMidnight(from);
   const length = (sinceMidnight(to) - opensAt + DAY) % DAY;
   const parts: Span[] = [];
-  for (const span of spans.flatMap(each => onWallClock(each, zone))) {
+  for (const span of onWallClock(spans, zone)) {
     const lastOpening =
       Math.floor((span.start - opensAt) / DAY) * DAY + opensAt;
     for (let opening = lastOpening; opening < span.end; opening += DAY) {
