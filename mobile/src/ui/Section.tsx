@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Column } from './layout';
+import { Text } from './Text';
+
+export function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}) {
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="overline" color="muted">
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
