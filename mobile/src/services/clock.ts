@@ -1,4 +1,5 @@
 import { getTimeZone } from 'react-native-localize';
+import { isTimeZone, MINUTE, zoneWithOffset } from '@shiftworth/pay';
 import type { Instant } from '@shiftworth/records';
 
 export interface Clock {
@@ -7,5 +8,13 @@ export interface Clock {
   zone(): string;
 }
 
-// Hermes' own idea of the zone goes stale after a flight, so ask the system.
-export const deviceClock: Clock = { now: () => Date.now(), zone: getTimeZone };
+export const deviceClock: Clock = {
+  now: () => Date.now(),
+  zone() {
+    // Hermes' own idea of the zone goes stale after a flight, so ask the system.
+    const zone = getTimeZone();
+    return isTimeZone(zone)
+      ? zone
+      : zoneWithOffset(-new Date().getTimezoneOffset() * MINUTE, Date.now());
+  },
+};

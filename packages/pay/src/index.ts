@@ -1,5 +1,5 @@
 export { addDays, addMonths, daysBetween, weekdayOf } from './calendar/dates';
-export { isTimeZone } from './calendar/offsets';
+export { isTimeZone, zoneWithOffset } from './calendar/offsets';
 export {
   datesIn,
   isWithin,

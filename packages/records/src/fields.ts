@@ -16,6 +16,11 @@ export const idSchema = z.string().min(1);
 export type Instant = number;
 export const instantSchema = z.int();
 
+/** Clocked times are kept to the second. */
+export function wholeSecond(instant: Instant): Instant {
+  return Math.floor(instant / 1000) * 1000;
+}
+
 /** A day on the calendar, in no time zone: `2027-01-07`. Sorts as text. */
 export type LocalDate = string;
 export const localDateSchema = z.iso.date('dateNeeded');
@@ -35,6 +40,7 @@ export interface DateRange {
 
 /** 0 is Sunday. */
 export const weekdaySchema = z.int().min(0).max(6);
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 export const nameSchema = z
   .string()

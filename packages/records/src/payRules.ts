@@ -9,6 +9,8 @@ import {
 export const RATE_TYPES = ['hourly', 'shift', 'fixed'] as const;
 export type RateType = (typeof RATE_TYPES)[number];
 
+export const FIXED_PERIODS = ['week', 'month'] as const;
+
 function thresholdSchema(maxHours: number, error: string) {
   return z
     .number('numberNeeded')
@@ -20,7 +22,7 @@ export const payRulesSchema = z.object({
   rateType: z.enum(RATE_TYPES),
   /** The salary of a fixed job. Other rate types are paid by the job's rates. */
   fixedAmount: amountSchema.nullable(),
-  fixedPeriod: z.enum(['week', 'month']),
+  fixedPeriod: z.enum(FIXED_PERIODS),
   /** Starts the overtime week. A copy of the setting, so changing that reprices nothing. */
   weekStartsOn: weekdaySchema,
   /** A threshold of null is off. */

@@ -27,6 +27,14 @@ export function isTimeZone(zone: string): boolean {
   return moment.tz.zone(zone) !== null;
 }
 
+/** A zone whose clock is this far ahead of UTC, for a phone whose own zone is too new to know. */
+export function zoneWithOffset(offsetMs: number, now: Instant): string {
+  const matches = moment.tz
+    .names()
+    .filter(name => lookUp(now, name).offset === offsetMs);
+  return matches.find(name => name.startsWith('Etc/')) ?? matches[0] ?? 'UTC';
+}
+
 function lookUp(instant: Instant, name: string): OffsetSpan {
   const zone = moment.tz.zone(name);
   if (!zone) {

@@ -1,0 +1,21 @@
+import type { z } from 'zod';
+
+/** One key in storage, and the shape of what it holds. */
+export interface Slot<T> {
+  key: string;
+  schema: z.ZodType<T>;
+  /** The value until something is written. */
+  empty: T;
+}
+
+export interface SlotReader {
+  read<T>(slot: Slot<T>): Promise<T>;
+  readAll<T>(slots: Slot<T>[]): Promise<T[]>;
+}
+
+export type SlotValues = ReadonlyMap<string, unknown>;
+
+export function valueIn<T>(values: SlotValues, slot: Slot<T>): T {
+  // Only values that passed the slot's schema are ever put under its key.
+  return values.has(slot.key) ? (values.get(slot.key) as T) : slot.empty;
+}

@@ -1,0 +1,67 @@
+import { addDays, datesIn, localDateOf } from '@shiftworth/pay';
+import {
+  findShiftProblem,
+  LONGEST_SHIFT_MS,
+  type DateRange,
+  type Instant,
+  type LocalDate,
+  type Shift,
+} from '@shiftworth/records';
+import type { Draft } from './core/draft';
+import type { Slot, SlotReader } from './core/slot';
+import { ShiftRefusal } from './ShiftRefusal';
+import { openShiftSlot, shiftDaySlot, shiftIndexSlot } from './slots';
+
+function storageDayOf(instant: Instant): LocalDate {
+  return localDateOf(instant, 'UTC');
+}
+
+/** The slots that hold every shift of these local days, whatever its time zone. */
+export function shiftSlotsFor({ from, to }: DateRange): Slot<Shift[]>[] {
+  return datesIn({ from: addDays(from, -1), to: addDays(to, 1) }).map(
+    shiftDaySlot,
+  );
+}
+
+/** Throws a `ShiftRefusal` if the shift breaks a rule, by itself or beside the stored ones. */
+export async function checkShift(
+  reader: SlotReader,
+  shift: Shift,
+  now: Instant,
+): Promise<void> {
+  const daysInReach = datesIn({
+    from: storageDayOf(shift.start - LONGEST_SHIFT_MS),
+    to: storageDayOf(shift.start + LONGEST_SHIFT_MS),
+  });
+  const finished = (await reader.readAll(daysInReach.map(shiftDaySlot))).flat();
+  const open = await reader.read(openShiftSlot);
+  const problem = findShiftProblem(
+    shift,
+    open ? [...finished, open] : finished,
+    now,
+  );
+  if (problem) {
+    throw new ShiftRefusal(problem);
+  }
+}
+
+/** The one way a finished shift gets into storage. */
+export async function fileShift(
+  draft: Draft,
+  shift: Shift,
+  now: Instant,
+): Promise<void> {
+  await checkShift(draft, shift, now);
+  const day = storageDayOf(shift.start);
+  await draft.update(shiftDaySlot(day), shifts => [...shifts, shift]);
+  await draft.update(shiftIndexSlot, ({ days, countByJob }) => ({
+    days: {
+      from: days && days.from < day ? days.from : day,
+      to: days && days.to > day ? days.to : day,
+    },
+    countByJob: {
+      ...countByJob,
+      [shift.jobId]: (countByJob[shift.jobId] ?? 0) + 1,
+    },
+  }));
+}

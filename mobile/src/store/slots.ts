@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import {
+  idSchema,
+  jobSchema,
+  localDateSchema,
+  settingsSchema,
+  shiftSchema,
+  type Job,
+  type LocalDate,
+  type Settings,
+  type Shift,
+} from '@shiftworth/records';
+import type { Slot } from './core/slot';
+
+/** Null until onboarding is done. */
+export const settingsSlot: Slot<Settings | null> = {
+  key: 'settings',
+  schema: settingsSchema.nullable(),
+  empty: null,
+};
+
+export const jobsSlot: Slot<Job[]> = {
+  key: 'jobs',
+  schema: z.array(jobSchema),
+  empty: [],
+};
+
+export const openShiftSlot: Slot<Shift | null> = {
+  key: 'openShift',
+  schema: shiftSchema.nullable(),
+  empty: null,
+};
+
+/** The job that Today clocks in to. */
+export const activeJobIdSlot: Slot<string | null> = {
+  key: 'activeJobId',
+  schema: idSchema.nullable(),
+  empty: null,
+};
+
+const shiftIndexSchema = z.object({
+  /** No day outside this range holds a shift. */
+  days: z.object({ from: localDateSchema, to: localDateSchema }).nullable(),
+  countByJob: z.record(idSchema, z.int()),
+});
+
+/** What screens need to know about all finished shifts, without reading them. */
+export const shiftIndexSlot: Slot<z.infer<typeof shiftIndexSchema>> = {
+  key: 'shiftIndex',
+  schema: shiftIndexSchema,
+  empty: { days: null, countByJob: {} },
+};
+
+const shiftListSchema = z.array(shiftSchema);
+const NO_SHIFTS: Shift[] = [];
+
+/** The finished shifts that start on one day in UTC. */
+export function shiftDaySlot(day: LocalDate): Slot<Shift[]> {
+  return { key: `shifts/${day}`, schema: shiftListSchema, empty: NO_SHIFTS };
+}
+
+/** Read before the first screen. None of them grows with the history. */
+export const LAUNCH_SLOTS: Slot<unknown>[] = [
+  settingsSlot,
+  jobsSlot,
+  openShiftSlot,
+  activeJobIdSlot,
+  shiftIndexSlot,
+];
