@@ -73,3 +73,8 @@ dialog :is(input, button) {
   min-height: 44px;
   font: inherit;
 }
+
+/* react-native-web ignores a switch's thumbColor while it is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -1,14 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { Services } from '../services';
+import { useProvided } from './useProvided';
 
 const ServicesContext = createContext<Services | null>(null);
 
 export const ServicesProvider = ServicesContext.Provider;
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (!services) {
-    throw new Error('useServices needs a ServicesProvider above it');
-  }
-  return services;
+  return useProvided(ServicesContext);
 }

@@ -1,0 +1,47 @@
+import './i18n';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSettings } from './hooks/useSettings';
+import { AppNavigator } from './navigation/AppNavigator';
+import { BackgroundWork } from './providers/BackgroundWork';
+import { FormatProvider } from './providers/FormatProvider';
+import { ServicesProvider } from './providers/ServicesProvider';
+import { LaunchGate } from './screens/launch/LaunchGate';
+import type { Services } from './services';
+import { ConfirmHost, OverlayHost, ToastHost } from './ui';
+
+export function App({ services }: { services: Services }) {
+  const isDark = useColorScheme() === 'dark';
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesProvider value={services}>
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+            <LaunchGate>
+              <LaunchedApp />
+            </LaunchGate>
+          </ServicesProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function LaunchedApp() {
+  const { currency } = useSettings();
+  return (
+    <FormatProvider currency={currency}>
+      <ToastHost>
+        <OverlayHost>
+          <ConfirmHost>
+            <AppNavigator />
+            <BackgroundWork />
+          </ConfirmHost>
+        </OverlayHost>
+      </ToastHost>
+    </FormatProvider>
+  );
+}

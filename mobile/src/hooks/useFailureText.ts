@@ -1,0 +1,29 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { localDateOf } from '@shiftworth/pay';
+import { LIMITS } from '@shiftworth/records';
+import { Failure } from '../i18n/Failure';
+import { useFormat } from '../providers/FormatProvider';
+import { ShiftRefusal } from '../store/ShiftRefusal';
+
+/** Puts any error into words for the user. */
+export function useFailureText(): (error: unknown) => string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return useCallback(
+    error => {
+      if (error instanceof ShiftRefusal && error.problem.code === 'overlap') {
+        const { start, zone } = error.problem.other;
+        return t('validation.overlap', {
+          date: format.date(localDateOf(start, zone)),
+        });
+      }
+      if (error instanceof Failure) {
+        return t(error.textKey, LIMITS);
+      }
+      console.error(error);
+      return t('failures.unexpected');
+    },
+    [t, format],
+  );
+}

@@ -1,0 +1,105 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { iconSize, radius, shadow, space } from '@shiftworth/theme';
+import { Text, Touchable, useColors } from '../ui';
+
+// Five labels share the width, so they grow little, as in the system's own tab bars.
+const MAX_LABEL_SCALE = 1.15;
+
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
+  const colors = useColors();
+  // Screens read this height to scroll clear of the bar.
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[
+        styles.dock,
+        { paddingBottom: Math.max(insets.bottom, space.md) },
+      ]}
+    >
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
+      >
+        {state.routes.map((route, index) => {
+          const focused = index === state.index;
+          const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={title}
+              aria-selected={focused}
+              onPress={() => navigation.navigate(route.name)}
+              style={styles.tab}
+            >
+              <View
+                style={[
+                  styles.marker,
+                  focused && { backgroundColor: colors.accentTint },
+                ]}
+              >
+                {tabBarIcon?.({
+                  focused,
+                  color: colors.accent,
+                  size: iconSize.md,
+                })}
+              </View>
+              <Text
+                variant="tiny"
+                color={focused ? 'accent' : 'muted'}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                numberOfLines={1}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: 0,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    flexDirection: 'row',
+    padding: space.xs,
+    borderRadius: radius.card + space.xxs,
+    borderWidth: StyleSheet.hairlineWidth,
+    boxShadow: shadow.floating,
+  },
+  tab: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxs,
+  },
+  marker: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
+});

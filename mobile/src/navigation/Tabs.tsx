@@ -1,0 +1,39 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import Timer from 'lucide-react-native/icons/timer';
+import { useTranslation } from 'react-i18next';
+import { TodayScreen } from '../screens/today/TodayScreen';
+import { Icon, type Glyph } from '../ui';
+import { FloatingTabBar } from './FloatingTabBar';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function drawTabBar(props: BottomTabBarProps) {
+  return <FloatingTabBar {...props} />;
+}
+
+function tab(title: string, glyph: Glyph): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon glyph={glyph} color={focused ? 'accent' : 'muted'} />
+    ),
+  };
+}
+
+export function Tabs() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen
+        name="Today"
+        component={TodayScreen}
+        options={tab(t('today.title'), Timer)}
+      />
+    </Tab.Navigator>
+  );
+}

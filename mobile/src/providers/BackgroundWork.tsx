@@ -1,0 +1,7 @@
+import { useOpenShiftReminder } from '../hooks/useOpenShiftReminder';
+
+/** What runs for as long as the app does, whichever screen is open. */
+export function BackgroundWork() {
+  useOpenShiftReminder();
+  return null;
+}

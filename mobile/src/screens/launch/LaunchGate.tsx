@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Failure } from '../../i18n/Failure';
+import { useServices } from '../../providers/ServicesProvider';
+import { StoreProvider } from '../../providers/StoreProvider';
+import type { RecordStore } from '../../store/core/recordStore';
+import { openRecordStore } from '../../store/openRecordStore';
+import { Button, Notice, Screen } from '../../ui';
+
+type Outcome = { store: RecordStore } | { error: unknown };
+
+/** Holds the splash until stored data is open. Data that will not open is reported and left alone. */
+export function LaunchGate({ children }: { children: ReactNode }) {
+  const { t } = useTranslation();
+  const { storage, clock, splash } = useServices();
+  const [outcome, setOutcome] = useState<Outcome>();
+
+  const open = useCallback(() => {
+    openRecordStore(storage, clock).then(
+      store => setOutcome({ store }),
+      error => setOutcome({ error }),
+    );
+  }, [storage, clock]);
+
+  useEffect(open, [open]);
+
+  useEffect(() => {
+    if (outcome) {
+      splash.hide();
+    }
+  }, [outcome, splash]);
+
+  if (!outcome) {
+    return null;
+  }
+  if ('store' in outcome) {
+    return <StoreProvider value={outcome.store}>{children}</StoreProvider>;
+  }
+  return (
+    <Screen footer={<Button label={t('ui.tryAgain')} onPress={open} />}>
+      <Notice
+        tone="danger"
+        title={t('failures.cannotOpen')}
+        message={t(
+          outcome.error instanceof Failure
+            ? outcome.error.textKey
+            : 'failures.unexpected',
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { jobFormSchema } from '@shiftworth/records';
+import { CurrencyField } from '../../components/CurrencyField';
+import { FailureBanner } from '../../components/FailureBanner';
+import { blankJobForm } from '../../components/jobForm/blankJobForm';
+import { JobFormPages } from '../../components/jobForm/JobFormPages';
+import { JobNameField } from '../../components/jobForm/JobNameField';
+import { JobPayFields } from '../../components/jobForm/JobPayFields';
+import { RuleRows } from '../../components/jobForm/RuleRows';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSettings } from '../../hooks/useSettings';
+import { useTask } from '../../hooks/useTask';
+import { FormatProvider } from '../../providers/FormatProvider';
+import { useRecordStore } from '../../providers/StoreProvider';
+import { finishOnboarding } from '../../store/jobActions';
+import { Button, Screen, Section, Text } from '../../ui';
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const store = useRecordStore();
+  const [settings, setSettings] = useState(useSettings());
+  const form = useSchemaForm(
+    jobFormSchema,
+    blankJobForm(settings.weekStartsOn),
+  );
+  const saving = useTask();
+  const save = form.handleSubmit(job =>
+    saving.run(() => finishOnboarding(store, settings, job)),
+  );
+
+  const footer = (
+    <>
+      <FailureBanner error={saving.error} />
+      <Button label={t('onboarding.start')} busy={saving.busy} onPress={save} />
+    </>
+  );
+
+  return (
+    <FormatProvider currency={settings.currency}>
+      <JobFormPages form={form}>
+        <Screen title={t('onboarding.title')} footer={footer}>
+          <Text color="muted">{t('onboarding.intro')}</Text>
+          <JobNameField />
+          <JobPayFields />
+          <Section title={t('job.rules')}>
+            <RuleRows groups={['overtime', 'night']} />
+            <Text variant="caption" color="muted">
+              {t('onboarding.rulesHint')}
+            </Text>
+          </Section>
+          <CurrencyField
+            value={settings.currency}
+            onChange={currency => setSettings({ ...settings, currency })}
+          />
+        </Screen>
+      </JobFormPages>
+    </FormatProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Play from 'lucide-react-native/icons/play';
+import { useTranslation } from 'react-i18next';
+import { openBreakOf, type Shift } from '@shiftworth/records';
+import { Button, SideBySide } from '../../ui';
+import type { Punch } from './useTimeClock';
+
+const DOUBLE_TAP_MS = 500;
+
+interface Props {
+  openShift: Shift | null;
+  onPunch(punch: Punch): void;
+}
+
+export function ClockButtons({ openShift, onPunch }: Props) {
+  const { t } = useTranslation();
+  // The buttons swap under the thumb, so a double tap would hit the next action.
+  const [resting, setResting] = useState(false);
+
+  useEffect(() => {
+    if (!resting) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setResting(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [resting]);
+
+  const press = (punch: Punch) => () => {
+    setResting(true);
+    onPunch(punch);
+  };
+
+  return (
+    <View collapsable={false} style={resting && styles.resting}>
+      {openShift ? (
+        <SideBySide>
+          {openBreakOf(openShift) ? (
+            <Button
+              hero
+              label={t('today.endBreak')}
+              onPress={press('breakEnd')}
+            />
+          ) : (
+            <Button
+              hero
+              look="pause"
+              label={t('today.startBreak')}
+              onPress={press('breakStart')}
+            />
+          )}
+          <Button
+            hero
+            look="danger"
+            label={t('today.clockOut')}
+            onPress={press('end')}
+          />
+        </SideBySide>
+      ) : (
+        <Button
+          hero
+          glyph={Play}
+          label={t('today.clockIn')}
+          onPress={press('start')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ resting: { pointerEvents: 'none' } });

@@ -1,0 +1,59 @@
+import History from 'lucide-react-native/icons/history';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { openBreakOf, type Shift } from '@shiftworth/records';
+import { Chip, ChipStrip, useConfirm } from '../../ui';
+import type { Punch } from './useTimeClock';
+
+interface Props {
+  openShift: Shift | null;
+  onAskWhen(punch: Punch): void;
+  onDiscard(): void;
+}
+
+function backdatable(openShift: Shift | null): Punch[] {
+  if (!openShift) {
+    return ['start'];
+  }
+  return openBreakOf(openShift)
+    ? ['breakEnd', 'breakStart', 'start', 'end']
+    : ['start', 'end', 'breakStart'];
+}
+
+/** For taps that were forgotten or made by mistake. */
+export function Corrections({ openShift, onAskWhen, onDiscard }: Props) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+
+  async function confirmDiscard() {
+    const agreed = await confirm({
+      title: t('today.discard.title'),
+      message: t('today.discard.message'),
+      confirmLabel: t('today.discard.confirm'),
+      danger: true,
+    });
+    if (agreed) {
+      onDiscard();
+    }
+  }
+
+  return (
+    <ChipStrip>
+      {backdatable(openShift).map(punch => (
+        <Chip
+          key={punch}
+          glyph={History}
+          label={t(`today.earlier.${punch}.action`)}
+          onPress={() => onAskWhen(punch)}
+        />
+      ))}
+      {openShift && (
+        <Chip
+          glyph={Trash}
+          label={t('today.discard.action')}
+          onPress={confirmDiscard}
+        />
+      )}
+    </ChipStrip>
+  );
+}

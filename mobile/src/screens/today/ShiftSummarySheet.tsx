@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { localDateOf, priceAsEarned } from '@shiftworth/pay';
+import type { Shift } from '@shiftworth/records';
+import { FailureBanner } from '../../components/FailureBanner';
+import { HeroAmount } from '../../components/HeroAmount';
+import { PayLines } from '../../components/PayLines';
+import { ShiftHours } from '../../components/ShiftHours';
+import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
+import { useSlot } from '../../hooks/useSlot';
+import { useFormat } from '../../providers/FormatProvider';
+import { useServices } from '../../providers/ServicesProvider';
+import { jobsSlot } from '../../store/slots';
+import { Button, Card, Sheet } from '../../ui';
+
+export function ShiftSummarySheet({
+  shift,
+  onClose,
+}: {
+  shift: Shift;
+  onClose(): void;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { clock } = useServices();
+  const jobs = useSlot(jobsSlot);
+  const day = localDateOf(shift.start, shift.zone);
+  const { data: shifts = [], error } = useShiftsToPrice({ from: day, to: day });
+  const priced = priceAsEarned(jobs, shifts, clock.now()).find(
+    each => each.shift.id === shift.id,
+  );
+  return (
+    <Sheet title={t('today.summary.title')} onClose={onClose}>
+      <FailureBanner error={error} />
+      {priced && (
+        <>
+          <HeroAmount
+            amount={priced.pay}
+            label={`${format.day(day)}, ${format.shiftTimes(shift)}`}
+          />
+          <ShiftHours hours={priced} />
+          <Card>
+            <PayLines lines={priced.lines} />
+          </Card>
+        </>
+      )}
+      <Button label={t('ui.done')} onPress={onClose} />
+    </Sheet>
+  );
+}
