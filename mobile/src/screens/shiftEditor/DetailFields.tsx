@@ -1,0 +1,29 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SHIFT_TYPES } from '@shiftworth/records';
+import { useField } from '../../hooks/useField';
+import { SelectField, TextField } from '../../ui';
+import type { ShiftForm } from './form/shiftForm';
+
+export function DetailFields() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<ShiftForm>();
+  return (
+    <>
+      <SelectField
+        {...useField(control, 'type')}
+        label={t('shift.type')}
+        options={SHIFT_TYPES.map(value => ({
+          value,
+          label: t(`shift.types.${value}`),
+        }))}
+      />
+      <TextField
+        {...useField(control, 'note')}
+        multiline
+        label={t('shift.note')}
+        placeholder={t('shift.notePlaceholder')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Job, Shift } from '@shiftworth/records';
+import { useField } from '../../hooks/useField';
+import { useSlot } from '../../hooks/useSlot';
+import { useFormat } from '../../providers/FormatProvider';
+import { jobsSlot } from '../../store/slots';
+import { SelectField } from '../../ui';
+import type { ShiftForm } from './form/shiftForm';
+
+/** The job and the rate, each only where there is a choice. */
+export function JobFields({ job, saved }: { job: Job; saved?: Shift }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control, setValue, watch } = useFormContext<ShiftForm>();
+  const jobField = useField(control, 'jobId');
+  const [date, rateId] = watch(['date', 'rateId']);
+  const jobs = useSlot(jobsSlot).filter(
+    ({ id, archived }) => !archived || id === saved?.jobId,
+  );
+
+  const changeRate = (id: string) =>
+    setValue('rateId', id, { shouldDirty: true });
+
+  function changeJob(jobId: string) {
+    const chosen = jobs.find(({ id }) => id === jobId);
+    if (chosen && chosen !== job) {
+      jobField.onChange(jobId);
+      changeRate(saved?.jobId === jobId ? saved.rateId : chosen.defaultRateId);
+    }
+  }
+
+  return (
+    <>
+      {jobs.length > 1 && (
+        <SelectField
+          label={t('editor.job')}
+          options={jobs.map(({ id, name }) => ({ value: id, label: name }))}
+          value={job.id}
+          onChange={changeJob}
+        />
+      )}
+      {job.rates.length > 1 && (
+        <SelectField
+          label={t('editor.rate')}
+          hint={format.jobPay(job, date, rateId)}
+          options={job.rates.map(({ id, label }) => ({
+            value: id,
+            label: label || t('editor.baseRate'),
+          }))}
+          value={rateId}
+          onChange={changeRate}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import type { LocalDate } from '@shiftworth/records';
+import { FailureBanner } from '../../components/FailureBanner';
+import { useActiveJob } from '../../hooks/useActiveJob';
+import { useRecordStore } from '../../providers/StoreProvider';
+import { Button, Loading, Notice, Screen } from '../../ui';
+import { proposeShift } from './form/proposeShift';
+import type { ShiftForm } from './form/shiftForm';
+import { ShiftEditor } from './ShiftEditor';
+
+/** Opens the editor once it is known what the new shift starts as. */
+export function NewShiftEditor({ date }: { date?: LocalDate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const store = useRecordStore();
+  const job = useActiveJob();
+  const [subject] = useState(() => ({ id: newId(), zone: store.clock.zone() }));
+  const [proposal, setProposal] = useState<ShiftForm>();
+  const [error, setError] = useState<unknown>();
+
+  useEffect(() => {
+    if (job) {
+      proposeShift(store, job, date).then(setProposal, setError);
+    }
+  }, [store, job, date]);
+
+  if (proposal) {
+    return <ShiftEditor initial={proposal} subject={subject} />;
+  }
+  return (
+    <Screen title={t('editor.addTitle')} onBack={navigation.goBack}>
+      <FailureBanner error={error} />
+      {job && error === undefined && <Loading />}
+      {!job && (
+        <Notice
+          title={t('editor.noJob.title')}
+          message={t('editor.noJob.message')}
+        >
+          <Button
+            label={t('editor.noJob.action')}
+            onPress={() => navigation.navigate('Jobs')}
+          />
+        </Notice>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { clockTimeOf, HOUR, localDateOf } from '@shiftworth/pay';
+import type { Break, ClockTime, Instant } from '@shiftworth/records';
+import {
+  momentOn,
+  momentsDuring,
+  momentsOn,
+  nextMoment,
+  withinItsMinute,
+} from './moments';
+import type { BreakForm, FinishedBreak, ShiftSpan } from './shiftForm';
+
+/** An end that would make a longer break than this overnight was typed back to front. */
+const LONGEST_OVERNIGHT_BREAK_MS = 12 * HOUR;
+
+/** Puts each break on the day on which it falls inside the shift. */
+export function breaksFromForm(
+  forms: BreakForm[],
+  shift: ShiftSpan,
+  savedBreaks: Break[],
+): FinishedBreak[] {
+  const placed = forms.map(form => {
+    const saved = savedBreaks.find(({ id }) => id === form.id);
+    const start = startOf(form, shift, saved);
+    return {
+      id: form.id,
+      start,
+      end: endOf(form.end, start, shift.zone, saved),
+      keepsStart: saved && clockTimeOf(saved.start, shift.zone) === form.start,
+    };
+  });
+  return placed
+    .map(({ id, start, end, keepsStart }) => {
+      const others = keepsStart ? [] : placed.filter(other => other.id !== id);
+      const edges = [shift.start, ...others.map(other => other.end)];
+      return {
+        id,
+        start: Math.max(...withinItsMinute(start, edges)),
+        end: Math.min(...withinItsMinute(end, [shift.end])),
+      };
+    })
+    .sort((a, b) => a.start - b.start);
+}
+
+function startOf(form: BreakForm, shift: ShiftSpan, saved?: Break): Instant {
+  const [first, second = first] = momentsDuring(
+    shift,
+    form.start,
+    saved?.start,
+  );
+  const inside = form.onLaterDay ? second : first;
+  return (
+    inside ??
+    momentOn(localDateOf(shift.start, shift.zone), form.start, shift.zone)
+  );
+}
+
+function endOf(
+  time: ClockTime,
+  start: Instant,
+  zone: string,
+  saved?: Break,
+): Instant {
+  const savedEnd = saved?.end ?? undefined;
+  if (
+    savedEnd !== undefined &&
+    start === saved?.start &&
+    clockTimeOf(savedEnd, zone) === time
+  ) {
+    return savedEnd;
+  }
+  const date = localDateOf(start, zone);
+  const sameDay = momentsOn(date, time, zone, savedEnd).find(
+    moment => moment > start,
+  );
+  if (sameDay !== undefined) {
+    return sameDay;
+  }
+  const nextDay = nextMoment(start, time, zone, savedEnd);
+  return nextDay - start > LONGEST_OVERNIGHT_BREAK_MS
+    ? momentOn(date, time, zone)
+    : nextDay;
+}

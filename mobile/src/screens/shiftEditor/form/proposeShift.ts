@@ -1,0 +1,84 @@
+import { v4 as newId } from 'uuid';
+import { addDays, datesIn, localDateOf, MINUTE } from '@shiftworth/pay';
+import {
+  findShiftProblem,
+  type Job,
+  type LocalDate,
+  type Shift,
+} from '@shiftworth/records';
+import type { RecordStore } from '../../../store/core/recordStore';
+import { latestShift } from '../../../store/latestShift';
+import { shiftSlotsFor } from '../../../store/shiftDays';
+import { jobsSlot, openShiftSlot } from '../../../store/slots';
+import { daysInReach } from './daysInReach';
+import { formFromShift } from './formFromShift';
+import type { ShiftForm } from './shiftForm';
+import { shiftFromForm } from './shiftFromForm';
+
+const DAYS_TO_LOOK_BACK = 31;
+
+/** What a new shift starts as: the last one again, on `date` or the latest day with room for it. */
+export async function proposeShift(
+  store: RecordStore,
+  activeJob: Job,
+  date?: LocalDate,
+): Promise<ShiftForm> {
+  const blank: ShiftForm = {
+    jobId: activeJob.id,
+    rateId: activeJob.defaultRateId,
+    type: 'normal',
+    note: '',
+    date: date ?? localDateOf(store.clock.now(), store.clock.zone()),
+    start: '09:00',
+    end: '17:00',
+    extraDay: false,
+    breaks: [],
+  };
+  const last = await latestShift(store);
+  if (!last) {
+    return blank;
+  }
+  const form = { ...blank, ...repeatOf(last, await store.read(jobsSlot)) };
+  return { ...form, date: date ?? (await latestFreeDay(store, form)) };
+}
+
+function repeatOf(last: Shift, jobs: Job[]) {
+  const { jobId, rateId, type, start, end, extraDay, breaks } =
+    formFromShift(last);
+  const isCurrentJob = jobs.some(job => job.id === jobId && !job.archived);
+  // To the minute, a clock-in and out by mistake would read as 24 hours.
+  const isMistap = last.end !== null && last.end - last.start < MINUTE;
+  return {
+    ...(isCurrentJob && { jobId, rateId }),
+    ...(!isMistap && { start, end }),
+    type,
+    // Seconds are not repeated, so neither is what only they made up.
+    extraDay: extraDay && start !== end,
+    breaks: breaks
+      .filter(pause => pause.start !== pause.end)
+      .map(pause => ({ ...pause, id: newId() })),
+  };
+}
+
+async function latestFreeDay(
+  store: RecordStore,
+  form: ShiftForm,
+): Promise<LocalDate> {
+  const subject = { id: newId(), zone: store.clock.zone() };
+  const open = await store.read(openShiftSlot);
+  const dates = datesIn({
+    from: addDays(form.date, -DAYS_TO_LOOK_BACK),
+    to: form.date,
+  });
+  for (const date of dates.reverse()) {
+    const days = await store.readAll(shiftSlotsFor(daysInReach(date)));
+    const neighbours = days.flat().concat(open ?? []);
+    const shift = shiftFromForm({ ...form, date }, subject, neighbours);
+    if (
+      findShiftProblem(shift, neighbours, store.clock.now())?.code !== 'overlap'
+    ) {
+      return date;
+    }
+  }
+  return form.date;
+}

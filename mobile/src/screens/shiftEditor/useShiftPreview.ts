@@ -1,0 +1,39 @@
+import { priceShifts } from '@shiftworth/pay';
+import { findShiftProblem, type ShiftProblem } from '@shiftworth/records';
+import { useFailureText } from '../../hooks/useFailureText';
+import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
+import { useSlot } from '../../hooks/useSlot';
+import { useServices } from '../../providers/ServicesProvider';
+import { ShiftRefusal } from '../../store/ShiftRefusal';
+import { jobsSlot, openShiftSlot } from '../../store/slots';
+import { daysInReach } from './form/daysInReach';
+import type { ShiftForm } from './form/shiftForm';
+import { shiftFromForm, type Subject } from './form/shiftFromForm';
+
+export type WordedProblem = ShiftProblem & { text: string };
+
+/** The shift that the form describes right now, its pay, and the first rule it breaks. */
+export function useShiftPreview(values: ShiftForm, subject: Subject) {
+  const now = useServices().clock.now();
+  const failureText = useFailureText();
+  const job = useSlot(jobsSlot).find(({ id }) => id === values.jobId);
+  const openShift = useSlot(openShiftSlot);
+  const { data: stored, error } = useShiftsToPrice(daysInReach(values.date));
+
+  const others = (stored ?? []).filter(({ id }) => id !== subject.id);
+  const neighbours = others.concat(openShift ?? []);
+  const shift = shiftFromForm(values, subject, neighbours);
+  const problem = findShiftProblem(shift, neighbours, now);
+  const priced =
+    job && stored ? priceShifts([job], [...others, shift], now) : [];
+  return {
+    job,
+    shift,
+    priced: priced.find(each => each.shift.id === shift.id),
+    problem: problem && {
+      ...problem,
+      text: failureText(new ShiftRefusal(problem)),
+    },
+    readError: error,
+  };
+}
