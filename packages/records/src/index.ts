@@ -5,6 +5,7 @@ export * from './job';
 export * from './jobForm';
 export * from './parseDecimal';
 export * from './payRules';
+export * from './savedView';
 export * from './settings';
 export * from './shift';
 export * from './shiftProblems';

@@ -1,5 +1,11 @@
 import { addDays, clockTimeOf } from '@shiftworth/pay';
-import type { ClockTime, Instant, LocalDate, Shift } from '@shiftworth/records';
+import type {
+  ClockTime,
+  DateRange,
+  Instant,
+  LocalDate,
+  Shift,
+} from '@shiftworth/records';
 import type { DeviceLocale } from '../../services/locale';
 
 const A_SUNDAY = '2023-01-01';
@@ -15,6 +21,12 @@ export function dateFormats({ languageTag, uses24HourClock }: DeviceLocale) {
       intl.format(Date.parse(`${date}T${time}:00Z`));
   }
   const weekday = writer({ weekday: 'long' });
+  const dayAndMonth = writer({ day: 'numeric', month: 'short' });
+  const dayAndYear = writer({
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
   const clock = writer(
     uses24HourClock
       ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
@@ -33,6 +45,15 @@ export function dateFormats({ languageTag, uses24HourClock }: DeviceLocale) {
     }),
     /** Mon 16 Mar */
     day: writer({ weekday: 'short', day: 'numeric', month: 'short' }),
+    /** March 2026 */
+    month: writer({ month: 'long', year: 'numeric' }),
+    year: writer({ year: 'numeric' }),
+    /** 16 Mar – 22 Mar 2026 */
+    range({ from, to }: DateRange) {
+      const inOneYear = from.slice(0, 4) === to.slice(0, 4);
+      const first = inOneYear ? dayAndMonth(from) : dayAndYear(from);
+      return from === to ? dayAndYear(to) : `${first} – ${dayAndYear(to)}`;
+    },
     /** 0 is Sunday. */
     weekday: (index: number) => weekday(addDays(A_SUNDAY, index)),
     time,

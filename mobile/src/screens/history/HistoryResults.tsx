@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { filterShifts } from '@shiftworth/reports';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import { useFailureText } from '../../hooks/useFailureText';
+import { usePricedShifts } from '../../hooks/usePricedShifts';
+import { Button, Column, Loading, Notice } from '../../ui';
+import { ActiveFilters } from './ActiveFilters';
+import { AddShiftButton } from './AddShiftButton';
+import { EmptyHistory } from './EmptyHistory';
+import { ShiftList } from './ShiftList';
+import { TotalsCard } from './TotalsCard';
+import type { History } from './useHistory';
+
+interface Props {
+  history: History;
+  onRetry(): void;
+}
+
+export function HistoryResults({ history, onRetry }: Props) {
+  const { t } = useTranslation();
+  const failureText = useFailureText();
+  const { filter, isFiltered } = history;
+  const { data: priced, error } = usePricedShifts(history.range);
+  const shifts = useMemo(
+    () => filterShifts(priced ?? [], filter),
+    [priced, filter],
+  );
+  const nothingMatches = isFiltered && shifts.length === 0;
+
+  function drawEmpty() {
+    if (error !== undefined) {
+      return (
+        <Notice
+          tone="danger"
+          title={t('history.empty.unreadable')}
+          message={failureText(error)}
+        >
+          <Button look="soft" label={t('ui.tryAgain')} onPress={onRetry} />
+        </Notice>
+      );
+    }
+    return priced ? <EmptyHistory history={history} /> : <Loading />;
+  }
+
+  return (
+    <>
+      <ShiftList
+        shifts={shifts}
+        unit={history.groupUnit}
+        empty={drawEmpty()}
+        header={
+          <Column gap="sm">
+            {filter.dates === 'period' && (
+              <PeriodStepper period={history.period} />
+            )}
+            {isFiltered && <ActiveFilters history={history} />}
+            {shifts.length > 0 && <TotalsCard shifts={shifts} />}
+          </Column>
+        }
+      />
+      {history.hasShifts && !nothingMatches && (
+        <AddShiftButton onPress={history.addShift} />
+      )}
+    </>
+  );
+}

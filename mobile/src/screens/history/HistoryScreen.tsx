@@ -1,0 +1,91 @@
+import { useReducer, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { gutter, space } from '@shiftworth/theme';
+import { IconButton, Screen, TextField } from '../../ui';
+import { FilterSheet } from './FilterSheet';
+import { HistoryResults } from './HistoryResults';
+import { SavedViewsSheet } from './SavedViewsSheet';
+import { useHistory } from './useHistory';
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+  const history = useHistory();
+  const [tool, setTool] = useState<'search' | 'filters' | 'views'>();
+  const [tries, retry] = useReducer(count => count + 1, 0);
+  const { words } = history.filter;
+  const showsSearch = tool === 'search' || words !== '';
+  const closeTool = () => setTool(undefined);
+
+  function closeSearch() {
+    history.changeFilter({ words: '' });
+    closeTool();
+  }
+
+  return (
+    <Screen
+      title={t('history.title')}
+      scroll={false}
+      actions={
+        <>
+          {showsSearch ? (
+            <IconButton
+              glyph={X}
+              label={t('history.search.close')}
+              onPress={closeSearch}
+            />
+          ) : (
+            <IconButton
+              glyph={Search}
+              label={t('history.search.open')}
+              onPress={() => setTool('search')}
+            />
+          )}
+          <IconButton
+            glyph={Bookmark}
+            label={t('history.views.title')}
+            onPress={() => setTool('views')}
+          />
+          <IconButton
+            glyph={ListFilter}
+            color={history.isFiltered ? 'accent' : 'text'}
+            label={t('history.filter.title')}
+            onPress={() => setTool('filters')}
+          />
+        </>
+      }
+    >
+      {showsSearch && (
+        <View style={styles.search}>
+          <TextField
+            label={t('history.search.label')}
+            autoFocus={tool === 'search'}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            value={words}
+            onChange={text => {
+              setTool('search');
+              history.changeFilter({ words: text });
+            }}
+          />
+        </View>
+      )}
+      <HistoryResults key={tries} history={history} onRetry={retry} />
+      {tool === 'filters' && (
+        <FilterSheet history={history} onClose={closeTool} />
+      )}
+      {tool === 'views' && (
+        <SavedViewsSheet onOpen={history.openView} onClose={closeTool} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: gutter, paddingBottom: space.sm },
+});
