@@ -14,6 +14,7 @@ const untranspiled = [
   '@react-navigation',
   '@formatjs',
   '@gorhom',
+  '@noble',
   '@notifee',
   '@shopify/flash-list',
   'lucide-react-native',

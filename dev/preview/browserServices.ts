@@ -1,10 +1,14 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../../mobile/src/services';
 import { deviceClock } from '../../mobile/src/services/clock';
 import { readDeviceLocale } from '../../mobile/src/services/locale';
 import { createDeviceStorage } from '../../mobile/src/services/storage';
+import { createRecordedAppSwitcher } from '../standIns/recordedAppSwitcher';
 import { createRecordedHaptics } from '../standIns/recordedHaptics';
 import { createRecordedReminders } from '../standIns/recordedReminders';
 import { createRecordedSplash } from '../standIns/recordedSplash';
+import { createScriptedBiometrics } from '../standIns/scriptedBiometrics';
+import { createStoredKeystore } from '../standIns/storedKeystore';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 
 export const browserServices: Services = {
@@ -15,5 +19,9 @@ export const browserServices: Services = {
   haptics: createRecordedHaptics(),
   reminders: createRecordedReminders(),
   splash: createRecordedSplash(),
+  keystore: createStoredKeystore(createAsyncStorage('keystore')),
+  biometrics: createScriptedBiometrics(),
+  appSwitcher: createRecordedAppSwitcher(),
+  uptime: deviceClock.now,
   DateTimeDialog: BrowserDateTimeDialog,
 };

@@ -8,7 +8,9 @@ import { AppNavigator } from './navigation/AppNavigator';
 import { BackgroundWork } from './providers/BackgroundWork';
 import { FormatProvider } from './providers/FormatProvider';
 import { ServicesProvider } from './providers/ServicesProvider';
+import { UnsavedInputProvider } from './providers/UnsavedInputProvider';
 import { LaunchGate } from './screens/launch/LaunchGate';
+import { LockGate } from './screens/lock/LockGate';
 import type { Services } from './services';
 import { ConfirmHost, OverlayHost, ToastHost } from './ui';
 
@@ -34,14 +36,18 @@ function LaunchedApp() {
   const { currency } = useSettings();
   return (
     <FormatProvider currency={currency}>
-      <ToastHost>
-        <OverlayHost>
-          <ConfirmHost>
-            <AppNavigator />
-            <BackgroundWork />
-          </ConfirmHost>
-        </OverlayHost>
-      </ToastHost>
+      <UnsavedInputProvider>
+        <LockGate>
+          <ToastHost>
+            <OverlayHost>
+              <ConfirmHost>
+                <AppNavigator />
+                <BackgroundWork />
+              </ConfirmHost>
+            </OverlayHost>
+          </ToastHost>
+        </LockGate>
+      </UnsavedInputProvider>
     </FormatProvider>
   );
 }

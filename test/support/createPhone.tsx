@@ -1,9 +1,12 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { britishLocale } from '../../dev/standIns/britishLocale';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
+import { createRecordedAppSwitcher } from '../../dev/standIns/recordedAppSwitcher';
 import { createRecordedHaptics } from '../../dev/standIns/recordedHaptics';
 import { createRecordedReminders } from '../../dev/standIns/recordedReminders';
 import { createRecordedSplash } from '../../dev/standIns/recordedSplash';
+import { createScriptedBiometrics } from '../../dev/standIns/scriptedBiometrics';
+import { createStoredKeystore } from '../../dev/standIns/storedKeystore';
 import { App } from '../../mobile/src/App';
 import type { Services } from '../../mobile/src/services';
 import type { DeviceLocale } from '../../mobile/src/services/locale';
@@ -27,7 +30,7 @@ export function createPhone({
   zone = 'Europe/London',
   locale,
 }: Options = {}) {
-  const time = { now: Date.parse(now), zone };
+  const time = { now: Date.parse(now), zone, uptime: 0 };
   // Faking these two would stall React's `act`.
   jest.useFakeTimers({
     now: time.now,
@@ -42,6 +45,10 @@ export function createPhone({
     haptics: createRecordedHaptics(),
     reminders: createRecordedReminders(),
     splash: createRecordedSplash(),
+    keystore: createStoredKeystore(createMemoryStorage()),
+    biometrics: createScriptedBiometrics(),
+    appSwitcher: createRecordedAppSwitcher(),
+    uptime: () => time.uptime,
     DateTimeDialog: TypedDateTimeDialog,
   } satisfies Services;
 
@@ -60,9 +67,16 @@ export function createPhone({
       await screen.unmountAsync();
       await launch();
     },
+    /** Switches the phone off and on, and opens the app. */
+    async restart() {
+      await screen.unmountAsync();
+      time.uptime = 0;
+      await launch();
+    },
     /** Jumps the clock, then runs only enough timers to tick and clear toasts, so hours are cheap. */
     async wait(ms: number) {
       time.now += ms;
+      time.uptime += ms;
       await settle(Math.min(Math.max(ms, TICK_MS), LONGEST_TIMER_MS));
     },
     setClock(iso: string) {
@@ -71,6 +85,7 @@ export function createPhone({
     setZone(name: string) {
       time.zone = name;
     },
+    showAppSwitcher: () => setAppState('inactive'),
     background: () => setAppState('background'),
     foreground: () => setAppState('active'),
   };

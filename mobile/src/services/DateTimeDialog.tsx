@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState, Platform } from 'react-native';
 import { AndroidDialog } from './dateTime/AndroidDialog';
 import { IosDialog } from './dateTime/IosDialog';
 
@@ -12,6 +13,18 @@ export interface DateTimeDialogProps {
 }
 
 export function DateTimeDialog(props: DateTimeDialogProps) {
+  const cancel = useEffectEvent(props.onCancel);
+
+  // A native dialog left open would float above the lock.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state !== 'active') {
+        cancel();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
   const Dialog = Platform.OS === 'android' ? AndroidDialog : IosDialog;
   return <Dialog key={props.mode} {...props} />;
 }

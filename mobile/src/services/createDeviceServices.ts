@@ -1,11 +1,15 @@
 import type { Services } from '.';
+import { deviceAppSwitcher } from './appSwitcher';
+import { deviceBiometrics } from './biometrics';
 import { deviceClock } from './clock';
 import { DateTimeDialog } from './DateTimeDialog';
 import { deviceHaptics } from './haptics';
+import { deviceKeystore } from './keystore';
 import { readDeviceLocale } from './locale';
 import { createDeviceReminders } from './reminders';
 import { deviceSplash } from './splash';
 import { createDeviceStorage } from './storage';
+import { deviceUptime } from './uptime';
 
 export function createDeviceServices(): Services {
   return {
@@ -15,6 +19,10 @@ export function createDeviceServices(): Services {
     haptics: deviceHaptics,
     reminders: createDeviceReminders(),
     splash: deviceSplash,
+    keystore: deviceKeystore,
+    biometrics: deviceBiometrics,
+    appSwitcher: deviceAppSwitcher,
+    uptime: deviceUptime,
     DateTimeDialog,
   };
 }

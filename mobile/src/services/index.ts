@@ -1,11 +1,15 @@
 import type { ComponentType } from 'react';
+import type { AppSwitcher } from './appSwitcher';
+import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { DateTimeDialogProps } from './DateTimeDialog';
 import type { Haptics } from './haptics';
+import type { Keystore } from './keystore';
 import type { DeviceLocale } from './locale';
 import type { Reminders } from './reminders';
 import type { Splash } from './splash';
 import type { KeyValueStorage } from './storage';
+import type { Uptime } from './uptime';
 
 /** Everything outside the app. An entry point hands it to `<App />`. */
 export interface Services {
@@ -15,6 +19,10 @@ export interface Services {
   haptics: Haptics;
   reminders: Reminders;
   splash: Splash;
+  keystore: Keystore;
+  biometrics: Biometrics;
+  appSwitcher: AppSwitcher;
+  uptime: Uptime;
   /** Open for as long as it is mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
 }

@@ -11,6 +11,7 @@ import {
   type Shift,
 } from '@shiftworth/records';
 import type { Slot } from './core/slot';
+import { lockSlot } from './lock/lockSlot';
 
 /** Null until onboarding is done. */
 export const settingsSlot: Slot<Settings | null> = {
@@ -66,4 +67,5 @@ export const LAUNCH_SLOTS: Slot<unknown>[] = [
   openShiftSlot,
   activeJobIdSlot,
   shiftIndexSlot,
+  lockSlot,
 ];

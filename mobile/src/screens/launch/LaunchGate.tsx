@@ -6,6 +6,7 @@ import { StoreProvider } from '../../providers/StoreProvider';
 import type { RecordStore } from '../../store/core/recordStore';
 import { openRecordStore } from '../../store/openRecordStore';
 import { Button, Notice, Screen } from '../../ui';
+import { RelaunchProvider } from './RelaunchProvider';
 
 type Outcome = { store: RecordStore } | { error: unknown };
 
@@ -14,10 +15,14 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { storage, clock, splash } = useServices();
   const [outcome, setOutcome] = useState<Outcome>();
+  const [launches, setLaunches] = useState(0);
 
   const open = useCallback(() => {
     openRecordStore(storage, clock).then(
-      store => setOutcome({ store }),
+      store => {
+        setOutcome({ store });
+        setLaunches(count => count + 1);
+      },
       error => setOutcome({ error }),
     );
   }, [storage, clock]);
@@ -34,7 +39,11 @@ export function LaunchGate({ children }: { children: ReactNode }) {
     return null;
   }
   if ('store' in outcome) {
-    return <StoreProvider value={outcome.store}>{children}</StoreProvider>;
+    return (
+      <StoreProvider key={launches} value={outcome.store}>
+        <RelaunchProvider value={open}>{children}</RelaunchProvider>
+      </StoreProvider>
+    );
   }
   return (
     <Screen footer={<Button label={t('ui.tryAgain')} onPress={open} />}>
