@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../mobile/src/App';
 import type { Services } from '../mobile/src/services';
+import { loadSampleData } from './loadSampleData';
 import { breakableStorage } from './menu/breakableStorage';
 import { DevMenu, type DevMenuRow } from './menu/DevMenu';
 
@@ -20,6 +21,10 @@ export function DevShell({ services, showMenu = true }: Props) {
   const relaunch = () => setLaunches(count => count + 1);
 
   const rows: DevMenuRow[] = [
+    {
+      label: 'Load sample data',
+      onPress: () => loadSampleData(services).then(relaunch),
+    },
     {
       label: 'Fail storage writes',
       onSwitch(on) {

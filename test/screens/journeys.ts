@@ -1,7 +1,5 @@
 import type { Job, Shift } from '@shiftworth/records';
-import { openRecordStore } from '../../mobile/src/store/openRecordStore';
-import { fileShift } from '../../mobile/src/store/shiftDays';
-import { jobsSlot, settingsSlot } from '../../mobile/src/store/slots';
+import { storeRecords } from '../../dev/storeRecords';
 import { aJob } from '../builders';
 import { createPhone, fill, tap } from '../support';
 
@@ -24,17 +22,10 @@ export async function phoneWith({
   ...options
 }: Options = {}) {
   const phone = createPhone(options);
-  const { storage, clock, locale } = phone.services;
-  const store = await openRecordStore(storage, clock);
-  await store.change(async draft => {
-    draft.write(settingsSlot, {
-      currency: locale.currency,
-      weekStartsOn: locale.weekStartsOn,
-    });
-    draft.write(jobsSlot, jobs);
-    for (const shift of shifts) {
-      await fileShift(draft, shift, clock.now());
-    }
+  await storeRecords(phone.services, {
+    settings: phone.services.locale,
+    jobs,
+    shifts,
   });
   return phone;
 }

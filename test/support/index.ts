@@ -1,2 +1,2 @@
-export { fill, pick, settle, tap } from './actions';
+export { choose, fill, pick, settle, tap } from './actions';
 export { createPhone, type Phone } from './createPhone';

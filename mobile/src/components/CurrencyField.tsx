@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { currencyOf } from '../i18n/currencies';
+import { currencyTitle } from '../i18n/currencies';
 import { ButtonField } from '../ui';
 import { CurrencyPicker } from './CurrencyPicker';
 
@@ -17,7 +17,7 @@ export function CurrencyField({
     <>
       <ButtonField
         label={t('job.currency.label')}
-        text={`${currencyOf(value).name} (${value})`}
+        text={currencyTitle(value)}
         onPress={() => setPicking(true)}
       />
       {picking && (

@@ -2,9 +2,14 @@ import type { Job } from '@shiftworth/records';
 import { activeJobIdSlot, jobsSlot, openShiftSlot } from '../store/slots';
 import { useSlot } from './useSlot';
 
-/** The job on the clock, else the one chosen on Today, else the first that is not archived. */
+/** The jobs that are not archived. */
+export function useCurrentJobs(): Job[] {
+  return useSlot(jobsSlot).filter(({ archived }) => !archived);
+}
+
+/** The job on the clock, else the one chosen on Today, else the first. */
 export function useActiveJob(): Job | undefined {
-  const jobs = useSlot(jobsSlot).filter(({ archived }) => !archived);
+  const jobs = useCurrentJobs();
   const chosenId = useSlot(activeJobIdSlot);
   const activeId = useSlot(openShiftSlot)?.jobId ?? chosenId;
   return jobs.find(({ id }) => id === activeId) ?? jobs[0];

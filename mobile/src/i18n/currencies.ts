@@ -26,6 +26,11 @@ export function currencyOf(code: string) {
   );
 }
 
+/** Pound Sterling (GBP) */
+export function currencyTitle(code: string): string {
+  return `${currencyOf(code).name} (${code})`;
+}
+
 /** Matches by code, name or country. An exact code, or else the current currency, comes first. */
 export function findCurrencies(query: string, currentCode: string) {
   const words = query.trim().toUpperCase();

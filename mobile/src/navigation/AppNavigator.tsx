@@ -1,7 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSlot } from '../hooks/useSlot';
+import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { LockSettingsScreen } from '../screens/lockSettings/LockSettingsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { ShiftEditorScreen } from '../screens/shiftEditor/ShiftEditorScreen';
 import { settingsSlot } from '../store/slots';
 import { useColors } from '../ui';
 import type { AppRoutes } from './routes';
@@ -20,7 +25,14 @@ export function AppNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isSetUp ? (
-          <Stack.Screen name="Tabs" component={Tabs} />
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="ShiftEditor" component={ShiftEditorScreen} />
+            <Stack.Screen name="Jobs" component={JobsScreen} />
+            <Stack.Screen name="JobEditor" component={JobEditorScreen} />
+            <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}

@@ -3,8 +3,12 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { Icon, type Glyph } from '../ui';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -33,6 +37,16 @@ export function Tabs() {
         name="Today"
         component={TodayScreen}
         options={tab(t('today.title'), Timer)}
+      />
+      <Tab.Screen
+        name="History"
+        component={HistoryScreen}
+        options={tab(t('history.title'), CalendarDays)}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab(t('settings.title'), Settings)}
       />
     </Tab.Navigator>
   );

@@ -1,18 +1,60 @@
 import { v4 as newId } from 'uuid';
-import { jobFromForm, type JobForm, type Settings } from '@shiftworth/records';
+import { jobFromForm, type Job, type JobForm } from '@shiftworth/records';
+import { Failure } from '../i18n/Failure';
+import type { Draft } from './core/draft';
 import type { RecordStore } from './core/recordStore';
-import { jobsSlot, settingsSlot } from './slots';
+import { readAllShifts, unfileShift } from './shiftDays';
+import { activeJobIdSlot, jobsSlot, openShiftSlot } from './slots';
 
-export function finishOnboarding(
+export function addJob(store: RecordStore, form: JobForm) {
+  const job = jobFromForm(form, newId, store.clock.now());
+  return store.change(draft => draft.update(jobsSlot, jobs => [...jobs, job]));
+}
+
+export function updateJob(
   store: RecordStore,
-  settings: Settings,
-  firstJob: JobForm,
+  jobId: string,
+  update: (job: Job) => Job,
+) {
+  return store.change(draft => updateJobIn(draft, jobId, update));
+}
+
+export function setArchived(
+  store: RecordStore,
+  jobId: string,
+  archived: boolean,
 ) {
   return store.change(async draft => {
-    if (await draft.read(settingsSlot)) {
-      return;
-    }
-    draft.write(settingsSlot, settings);
-    draft.write(jobsSlot, [jobFromForm(firstJob, newId, store.clock.now())]);
+    await refuseWhileClockedIn(draft, jobId);
+    await updateJobIn(draft, jobId, job => ({ ...job, archived }));
   });
+}
+
+/** Its shifts go with it. */
+export function deleteJob(store: RecordStore, jobId: string) {
+  return store.change(async draft => {
+    await refuseWhileClockedIn(draft, jobId);
+    for (const shift of await readAllShifts(draft)) {
+      if (shift.jobId === jobId) {
+        await unfileShift(draft, shift);
+      }
+    }
+    await draft.update(jobsSlot, jobs => jobs.filter(({ id }) => id !== jobId));
+  });
+}
+
+export function chooseActiveJob(store: RecordStore, jobId: string) {
+  return store.change(draft => draft.write(activeJobIdSlot, jobId));
+}
+
+function updateJobIn(draft: Draft, jobId: string, update: (job: Job) => Job) {
+  return draft.update(jobsSlot, jobs =>
+    jobs.map(job => (job.id === jobId ? update(job) : job)),
+  );
+}
+
+async function refuseWhileClockedIn(draft: Draft, jobId: string) {
+  if ((await draft.read(openShiftSlot))?.jobId === jobId) {
+    throw new Failure('jobs.clockOutFirst');
+  }
 }

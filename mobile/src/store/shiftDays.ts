@@ -65,3 +65,31 @@ export async function fileShift(
     },
   }));
 }
+
+/** Takes a finished shift out of storage. Does nothing if it is not there. */
+export async function unfileShift(draft: Draft, shift: Shift): Promise<void> {
+  const slot = shiftDaySlot(storageDayOf(shift.start));
+  const shifts = await draft.read(slot);
+  const stored = shifts.find(({ id }) => id === shift.id);
+  if (!stored) {
+    return;
+  }
+  draft.write(
+    slot,
+    shifts.filter(other => other !== stored),
+  );
+  await draft.update(shiftIndexSlot, ({ days, countByJob }) => ({
+    days,
+    countByJob: {
+      ...countByJob,
+      [stored.jobId]: (countByJob[stored.jobId] ?? 1) - 1,
+    },
+  }));
+}
+
+export async function readAllShifts(reader: SlotReader): Promise<Shift[]> {
+  const { days } = await reader.read(shiftIndexSlot);
+  return days
+    ? (await reader.readAll(datesIn(days).map(shiftDaySlot))).flat()
+    : [];
+}

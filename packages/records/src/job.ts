@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { inForce } from './dated';
+import { inForce, type Dated, type Versions } from './dated';
 import {
   amountSchema,
   idSchema,
@@ -46,4 +46,25 @@ export function rateAmountOn(
     throw new Error(`Job ${job.id} has no rate ${rateId}`);
   }
   return inForce(rate.amounts, date).amount;
+}
+
+/** The days on which a rate or a rule of the job changed, oldest first. */
+export function changeDatesOf({ rules, rates }: Job): LocalDate[] {
+  const versions = [...rules, ...rates.flatMap(({ amounts }) => amounts)];
+  return [...new Set(versions.flatMap(version => version.from ?? []))].sort();
+}
+
+/** The job as if nothing had changed on that date. */
+export function withoutChangeOn(job: Job, date: LocalDate): Job {
+  function without<T extends Dated>([
+    first,
+    ...later
+  ]: Versions<T>): Versions<T> {
+    return [first, ...later.filter(version => version.from !== date)];
+  }
+  return {
+    ...job,
+    rules: without(job.rules),
+    rates: job.rates.map(rate => ({ ...rate, amounts: without(rate.amounts) })),
+  };
 }

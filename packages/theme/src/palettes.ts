@@ -58,5 +58,4 @@ export const jobColors = {
   pink: '#DB3F8D',
   teal: '#0B8FA8',
   red: '#E5484D',
-  olive: '#838A10',
 } as const;

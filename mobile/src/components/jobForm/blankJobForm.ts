@@ -1,12 +1,19 @@
-import { DEFAULT_PAY_RULES, type JobForm } from '@shiftworth/records';
+import { DEFAULT_PAY_RULES, type Job, type JobForm } from '@shiftworth/records';
 import { jobColors } from '@shiftworth/theme';
 
-export function blankJobForm(weekStartsOn: number): JobForm {
+/** A new job, in a colour that the other jobs do not have. */
+export function blankJobForm(
+  weekStartsOn: number,
+  otherJobs: Job[] = [],
+): JobForm {
+  const unused = Object.values(jobColors).find(color =>
+    otherJobs.every(job => job.color !== color),
+  );
   return {
     ...DEFAULT_PAY_RULES,
     weekStartsOn,
     name: '',
-    color: jobColors.blue,
+    color: unused ?? jobColors.blue,
     amount: NaN,
   };
 }

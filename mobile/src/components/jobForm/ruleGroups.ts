@@ -1,7 +1,12 @@
+import { dutyRules } from './rules/dutyRules';
 import { nightRules } from './rules/nightRules';
 import { overtimeRules } from './rules/overtimeRules';
 
-export const RULE_GROUPS = { overtime: overtimeRules, night: nightRules };
+export const RULE_GROUPS = {
+  overtime: overtimeRules,
+  night: nightRules,
+  duty: dutyRules,
+};
 
 export type RuleGroupName = keyof typeof RULE_GROUPS;
 

@@ -13,7 +13,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { useTask } from '../../hooks/useTask';
 import { FormatProvider } from '../../providers/FormatProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
-import { finishOnboarding } from '../../store/jobActions';
+import { finishOnboarding } from '../../store/settingsActions';
 import { Button, Screen, Section, Text } from '../../ui';
 
 export function OnboardingScreen() {

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { openBreakOf, type Shift } from '@shiftworth/records';
@@ -23,6 +25,7 @@ function backdatable(openShift: Shift | null): Punch[] {
 /** For taps that were forgotten or made by mistake. */
 export function Corrections({ openShift, onAskWhen, onDiscard }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const confirm = useConfirm();
 
   async function confirmDiscard() {
@@ -47,6 +50,13 @@ export function Corrections({ openShift, onAskWhen, onDiscard }: Props) {
           onPress={() => onAskWhen(punch)}
         />
       ))}
+      {!openShift && (
+        <Chip
+          glyph={Plus}
+          label={t('today.addPastShift')}
+          onPress={() => navigation.navigate('ShiftEditor', {})}
+        />
+      )}
       {openShift && (
         <Chip
           glyph={Trash}

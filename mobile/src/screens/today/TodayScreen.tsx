@@ -1,11 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@shiftworth/records';
 import { useActiveJob } from '../../hooks/useActiveJob';
-import { Screen } from '../../ui';
+import { Button, Notice, Screen } from '../../ui';
 import { ClockButtons } from './ClockButtons';
 import { Corrections } from './Corrections';
 import { EarlierSheet } from './EarlierSheet';
 import { ForgottenBanner } from './ForgottenBanner';
+import { JobSwitcher } from './JobSwitcher';
 import { LiveFigures } from './LiveFigures';
 import { ShiftDetailsFields } from './ShiftDetailsFields';
 import { ShiftSummarySheet } from './ShiftSummarySheet';
@@ -13,7 +16,26 @@ import { useTimeClock } from './useTimeClock';
 
 export function TodayScreen() {
   const job = useActiveJob();
-  return job && <TimeClock job={job} />;
+  return job ? <TimeClock job={job} /> : <NoJob />;
+}
+
+function NoJob() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen title={t('today.title')}>
+      <Notice
+        glyph={Briefcase}
+        title={t('jobs.none')}
+        message={t('jobs.noneHint')}
+      >
+        <Button
+          label={t('jobs.add')}
+          onPress={() => navigation.navigate('JobEditor', {})}
+        />
+      </Notice>
+    </Screen>
+  );
 }
 
 function TimeClock({ job }: { job: Job }) {
@@ -31,6 +53,7 @@ function TimeClock({ job }: { job: Job }) {
           onFix={() => clock.askWhen('end')}
         />
       )}
+      {!openShift && <JobSwitcher activeJob={job} />}
       <LiveFigures job={job} openShift={openShift} />
       <Corrections
         openShift={openShift}

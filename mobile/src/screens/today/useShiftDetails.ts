@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { noteSchema, type Job, type Shift } from '@shiftworth/records';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useRecordStore } from '../../providers/StoreProvider';
+import { useUnsavedInput } from '../../providers/UnsavedInputProvider';
 import { describeOpenShift, type ShiftDetails } from '../../store/clockActions';
 
 /** The type, rate and note of the open shift, or of the next one. While clocked in, each change is saved. */
@@ -14,6 +15,7 @@ export function useShiftDetails(job: Job, openShift: Shift | null) {
     note: entered.note ?? openShift?.note ?? '',
     rateId: openShift?.rateId ?? job.defaultRateId,
   };
+  useUnsavedInput(details.note !== (openShift?.note ?? ''));
 
   function changeDetails(change: Partial<ShiftDetails>) {
     setEntered({ ...entered, ...change });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
 import { fonts, textStyles, touch } from '@shiftworth/theme';
+import { useAppState } from '../../hooks/useAppState';
 import type { Option } from '../Segments';
 import { useColors } from '../useColors';
 import { ButtonField } from './ButtonField';
@@ -25,10 +26,13 @@ export function SelectField<T extends string | number>({
   const colors = useColors();
   const box = useFieldBox(error);
   const [unfolded, setUnfolded] = useState(false);
+  const isAway = useAppState() === 'background';
   const isWheel = Platform.OS === 'ios';
 
   const picker = (
     <Picker
+      // Android's drop-down is a window of its own, which would stay above the lock.
+      key={String(isAway)}
       accessibilityLabel={label}
       mode="dropdown"
       selectedValue={value}

@@ -1,0 +1,27 @@
+import type { Job, Settings, Shift } from '@shiftworth/records';
+import type { Services } from '../mobile/src/services';
+import { openRecordStore } from '../mobile/src/store/openRecordStore';
+import { fileShift } from '../mobile/src/store/shiftDays';
+import { jobsSlot, settingsSlot } from '../mobile/src/store/slots';
+
+interface Records {
+  settings: Settings;
+  jobs: Job[];
+  shifts: Shift[];
+}
+
+/** Fills an empty storage through the app's own store, as if a user had entered it all. */
+export async function storeRecords(
+  { storage, clock }: Pick<Services, 'storage' | 'clock'>,
+  { settings, jobs, shifts }: Records,
+) {
+  const store = await openRecordStore(storage, clock);
+  await store.change(async draft => {
+    draft.write(settingsSlot, settings);
+    draft.write(jobsSlot, jobs);
+    for (const shift of shifts) {
+      await fileShift(draft, shift, clock.now());
+    }
+  });
+  return store;
+}

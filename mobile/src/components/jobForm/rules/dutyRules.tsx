@@ -1,0 +1,51 @@
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../providers/FormatProvider';
+import { NumberField, Text } from '../../../ui';
+import { useJobField } from '../useJobField';
+import type { RuleGroup } from './ruleGroup';
+
+export const dutyRules: RuleGroup = {
+  titleKey: 'job.duty.title',
+  glyph: PhoneCall,
+  fields: ['onCallHourly', 'shift24Amount'],
+  Fields: DutyFields,
+  summarise({ onCallHourly, shift24Amount }, t, format) {
+    const parts = [
+      onCallHourly !== null &&
+        t('job.duty.onCallSummary', { amount: format.rate(onCallHourly) }),
+      shift24Amount !== null &&
+        t('job.duty.shift24Summary', { amount: format.rate(shift24Amount) }),
+    ].filter(Boolean);
+    return parts.length > 0 ? parts.join(' · ') : t('job.duty.asNormal');
+  },
+};
+
+function DutyFields() {
+  const { t } = useTranslation();
+  const { currency } = useFormat();
+  const onCall = useJobField('onCallHourly');
+  const shift24 = useJobField('shift24Amount');
+  const optionalAmount = {
+    optional: true,
+    unit: currency,
+    placeholder: t('job.duty.asNormal'),
+  };
+  return (
+    <>
+      <NumberField
+        {...onCall}
+        {...optionalAmount}
+        label={t('job.duty.onCall')}
+      />
+      <NumberField
+        {...shift24}
+        {...optionalAmount}
+        label={t('job.duty.shift24')}
+      />
+      <Text variant="caption" color="muted">
+        {t('job.duty.explanation')}
+      </Text>
+    </>
+  );
+}
