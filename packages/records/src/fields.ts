@@ -6,6 +6,9 @@ export const LIMITS = {
   shiftHours: 36,
   amount: 1_000_000_000,
   multiplier: 10,
+  entryLength: 20_000,
+  entryPhotos: 10,
+  clipMinutes: 5,
 } as const;
 
 // A schema's messages are codes. Forms use the same schemas and translate them.

@@ -1,19 +1,18 @@
 import type { PricedShift } from '@shiftworth/pay';
 import type { ShiftFilter } from '@shiftworth/records';
-
-const ACCENTS = /[\u0300-\u036f]/g;
+import { wordSearch, wordsIn } from './wordSearch';
 
 /** Takes shifts that are already priced, so that hiding one never changes another's pay. */
 export function filterShifts(
   priced: readonly PricedShift[],
   { jobIds, types, words }: Omit<ShiftFilter, 'dates'>,
 ): PricedShift[] {
-  const wanted = wordsIn(words);
+  const hasWords = wordSearch(words);
   return priced.filter(
     ({ shift }) =>
       (jobIds.length === 0 || jobIds.includes(shift.jobId)) &&
       (types.length === 0 || types.includes(shift.type)) &&
-      wanted.every(word => plain(shift.note).includes(word)),
+      hasWords(shift.note),
   );
 }
 
@@ -28,12 +27,4 @@ function keyOf({ dates, jobIds, types, words }: ShiftFilter): string {
     [...types].sort(),
     wordsIn(words),
   ]);
-}
-
-function wordsIn(text: string): string[] {
-  return plain(text).split(/\s+/).filter(Boolean);
-}
-
-function plain(text: string): string {
-  return text.toLowerCase().normalize('NFD').replace(ACCENTS, '');
 }

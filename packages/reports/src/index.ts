@@ -1,3 +1,6 @@
 export { filterShifts, isSameFilter } from './filterShifts';
 export { groupShifts, type GroupUnit, type ShiftGroup } from './groupShifts';
 export { splitByJob } from './splitByJob';
+export * from './stats';
+export * from './timesheet';
+export { wordSearch } from './wordSearch';

@@ -9,6 +9,8 @@ export function wipeLocalData(store: RecordStore, services: Services) {
   return store.change(async () => {
     try {
       await services.reminders.replaceAll([]);
+      await services.media.files.removeAll();
+      await services.documents.clear();
       // This lifts the lock, so anything private has to go before it.
       await services.storage.clear();
       await forgetLockSecrets(services);
