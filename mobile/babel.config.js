@@ -6,4 +6,10 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    test: {
+      exclude: /node_modules/,
+      plugins: [`${__dirname}/../test/support/importAsRequire.js`],
+    },
+  },
 };

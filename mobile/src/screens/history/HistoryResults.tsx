@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterShifts } from '@shiftworth/reports';
 import { PeriodStepper } from '../../components/PeriodStepper';
+import { TotalsCard } from '../../components/TotalsCard';
 import { useFailureText } from '../../hooks/useFailureText';
 import { usePricedShifts } from '../../hooks/usePricedShifts';
 import { Button, Column, Loading, Notice } from '../../ui';
@@ -9,7 +10,6 @@ import { ActiveFilters } from './ActiveFilters';
 import { AddShiftButton } from './AddShiftButton';
 import { EmptyHistory } from './EmptyHistory';
 import { ShiftList } from './ShiftList';
-import { TotalsCard } from './TotalsCard';
 import type { History } from './useHistory';
 
 interface Props {

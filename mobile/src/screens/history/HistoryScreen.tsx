@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { gutter, space } from '@shiftworth/theme';
+import { useOpenPremium } from '../../hooks/usePremium';
 import { IconButton, Screen, TextField } from '../../ui';
 import { FilterSheet } from './FilterSheet';
 import { HistoryResults } from './HistoryResults';
@@ -15,9 +17,11 @@ import { useHistory } from './useHistory';
 export function HistoryScreen() {
   const { t } = useTranslation();
   const history = useHistory();
+  const openPremium = useOpenPremium();
   const [tool, setTool] = useState<'search' | 'filters' | 'views'>();
   const [tries, retry] = useReducer(count => count + 1, 0);
-  const { words } = history.filter;
+  const { range, filter } = history;
+  const { words } = filter;
   const showsSearch = tool === 'search' || words !== '';
   const closeTool = () => setTool(undefined);
 
@@ -55,6 +59,13 @@ export function HistoryScreen() {
             color={history.isFiltered ? 'accent' : 'text'}
             label={t('history.filter.title')}
             onPress={() => setTool('filters')}
+          />
+          <IconButton
+            glyph={Share}
+            label={t('report.title')}
+            onPress={() =>
+              openPremium({ name: 'Export', params: { range, filter } })
+            }
           />
         </>
       }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { totalsOf, type PricedShift } from '@shiftworth/pay';
 import { splitByJob } from '@shiftworth/reports';
 import { space } from '@shiftworth/theme';
-import { AmountRow } from '../../components/AmountRow';
-import { useSlot } from '../../hooks/useSlot';
-import { useFormat } from '../../providers/FormatProvider';
-import { jobsSlot } from '../../store/slots';
-import { Card, Chip, Column, Dot, Row, Text } from '../../ui';
+import { AmountRow } from './AmountRow';
+import { useSlot } from '../hooks/useSlot';
+import { useFormat } from '../providers/FormatProvider';
+import { jobsSlot } from '../store/slots';
+import { Card, Chip, Column, Dot, Row, Text } from '../ui';
 
 export function TotalsCard({ shifts }: { shifts: PricedShift[] }) {
   const { t } = useTranslation();

@@ -1,0 +1,52 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { useSlot } from '../../hooks/useSlot';
+import { jobsSlot } from '../../store/slots';
+import { Chip, Dot, Field, Row } from '../../ui';
+import type { Selection } from './useSelection';
+
+/** The jobs to export, and any filters that came along from History. */
+export function FilterFields({ selection }: { selection: Selection }) {
+  const { t } = useTranslation();
+  const jobs = useSlot(jobsSlot);
+  const { jobIds, filters } = selection;
+  return (
+    <>
+      {(jobs.length > 1 || jobIds.length > 0) && (
+        <Field label={t('history.filter.jobs')}>
+          <Row wrap>
+            <Chip
+              label={t('report.allJobs')}
+              selected={jobIds.length === 0}
+              onPress={selection.chooseAllJobs}
+            />
+            {jobs.map(({ id, name, color }) => (
+              <Chip
+                key={id}
+                label={name}
+                leading={<Dot color={color} />}
+                selected={jobIds.includes(id)}
+                onPress={() => selection.toggleJob(id)}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
+      {filters.length > 0 && (
+        <Field label={t('report.filters')}>
+          <Row wrap>
+            {filters.map(({ name, remove }) => (
+              <Chip
+                key={name}
+                glyph={X}
+                label={name}
+                spokenLabel={t('history.filter.remove', { name })}
+                onPress={remove}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
+    </>
+  );
+}

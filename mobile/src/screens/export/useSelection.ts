@@ -1,0 +1,61 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  NO_FILTER,
+  type DateRange,
+  type ShiftFilter,
+} from '@shiftworth/records';
+import { filterShifts } from '@shiftworth/reports';
+import { usePeriod } from '../../hooks/usePeriod';
+import { ALL_TIME, usePricedShifts } from '../../hooks/usePricedShifts';
+import type { AppRoutes } from '../../navigation/routes';
+import { toggled } from '../history/toggled';
+
+export type Selection = ReturnType<typeof useSelection>;
+
+/** Which shifts to export, starting from what the last screen showed. */
+export function useSelection(first: AppRoutes['Export']) {
+  const { t } = useTranslation();
+  const thisMonth = usePeriod('month').range;
+  const [chosen, setRange] = useState(first.range ?? thisMonth);
+  const [filter, setFilter] = useState(first.filter ?? NO_FILTER);
+  const { data: priced, error } = usePricedShifts(chosen);
+  const shifts = useMemo(
+    () => priced && filterShifts(priced, filter),
+    [priced, filter],
+  );
+  const isChosen = ({ from, to }: DateRange) =>
+    from === chosen.from && to === chosen.to;
+  const change = (part: Partial<ShiftFilter>) =>
+    setFilter({ ...filter, ...part });
+  const workedRange = {
+    from: priced?.[0]?.date ?? thisMonth.from,
+    to: priced?.[priced.length - 1]?.date ?? thisMonth.to,
+  };
+
+  const words = filter.words.trim();
+  const filters: { name: string; remove(): void }[] = filter.types.map(
+    type => ({
+      name: t(`shift.types.${type}`),
+      remove: () => change({ types: toggled(filter.types, type) }),
+    }),
+  );
+  if (words !== '') {
+    filters.push({
+      name: t('report.noteHas', { words }),
+      remove: () => change({ words: '' }),
+    });
+  }
+
+  return {
+    range: isChosen(ALL_TIME) ? workedRange : chosen,
+    isChosen,
+    setRange,
+    jobIds: filter.jobIds,
+    toggleJob: (id: string) => change({ jobIds: toggled(filter.jobIds, id) }),
+    chooseAllJobs: () => change({ jobIds: [] }),
+    filters,
+    shifts,
+    error,
+  };
+}
