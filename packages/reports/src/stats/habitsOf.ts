@@ -1,0 +1,48 @@
+import {
+  clockTimeOf,
+  DAY,
+  MINUTE,
+  totalsOf,
+  weekdayOf,
+  type PricedShift,
+} from '@shiftworth/pay';
+import { WEEKDAYS, type ClockTime } from '@shiftworth/records';
+import { FULL_TURN, startAngleOf } from './startAngleOf';
+
+interface Habits {
+  /** Null when starts are spread so evenly round the clock that they have no average. */
+  averageStart: ClockTime | null;
+  averageWorkedMin: number;
+  /** The weekday with the most hours. 0 is Sunday. */
+  busiestWeekday: number;
+}
+
+/** On a scale from 0, evenly spread, to 1, always the same time. */
+const LEAST_CONCENTRATION = 0.2;
+
+export function habitsOf(priced: readonly PricedShift[]): Habits | null {
+  if (priced.length === 0) {
+    return null;
+  }
+  const minutesByWeekday = WEEKDAYS.map(
+    weekday =>
+      totalsOf(priced.filter(({ date }) => weekdayOf(date) === weekday))
+        .workedMin,
+  );
+  return {
+    averageStart: averageStartOf(priced),
+    averageWorkedMin: totalsOf(priced).workedMin / priced.length,
+    busiestWeekday: minutesByWeekday.indexOf(Math.max(...minutesByWeekday)),
+  };
+}
+
+function averageStartOf(priced: readonly PricedShift[]): ClockTime | null {
+  const angles = priced.map(({ shift }) => startAngleOf(shift));
+  const x = angles.reduce((sum, angle) => sum + Math.cos(angle), 0);
+  const y = angles.reduce((sum, angle) => sum + Math.sin(angle), 0);
+  if (Math.hypot(x, y) / angles.length < LEAST_CONCENTRATION) {
+    return null;
+  }
+  const fromMidnight = (Math.atan2(y, x) / FULL_TURN) * DAY;
+  return clockTimeOf(Math.round(fromMidnight / MINUTE) * MINUTE, 'UTC');
+}
