@@ -45,6 +45,10 @@ export function dateFormats({ languageTag, uses24HourClock }: DeviceLocale) {
     }),
     /** Mon 16 Mar */
     day: writer({ weekday: 'short', day: 'numeric', month: 'short' }),
+    /** 16 Mar */
+    dayAndMonth,
+    /** Mar */
+    shortMonth: writer({ month: 'short' }),
     /** March 2026 */
     month: writer({ month: 'long', year: 'numeric' }),
     year: writer({ year: 'numeric' }),

@@ -22,6 +22,7 @@ export function numberFormats({ languageTag }: DeviceLocale, currency: string) {
   const plain = new Intl.NumberFormat(languageTag, {
     maximumFractionDigits: 2,
   });
+  const percent = new Intl.NumberFormat(languageTag, { style: 'percent' });
   return {
     currency,
     currencyDigits: digits,
@@ -29,5 +30,7 @@ export function numberFormats({ languageTag }: DeviceLocale, currency: string) {
     /** Keeps the extra decimals of a rate such as 13.125. */
     rate: (amount: number) => rate.format(amount),
     number: (value: number) => plain.format(value),
+    /** 12% from 12. */
+    percent: (value: number) => percent.format(value / 100),
   };
 }

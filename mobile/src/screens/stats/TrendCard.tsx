@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  percentChange,
+  trendOf,
+  trendRange,
+  type StatsUnit,
+  type Trend,
+} from '@shiftworth/reports';
+import { Loaded } from '../../components/Loaded';
+import { useSettings } from '../../hooks/useSettings';
+import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
+import { useFormat } from '../../providers/FormatProvider';
+import { Badge, Card, Column, Row, Segments, SideBySide, Text } from '../../ui';
+import { CardHeading } from './CardHeading';
+import type { StatsCardProps } from './statsCardProps';
+
+const UNITS: StatsUnit[] = ['week', 'month'];
+
+export function TrendCard({ jobs, today, onRetry }: StatsCardProps) {
+  const { t } = useTranslation();
+  const { weekStartsOn } = useSettings();
+  const [unit, setUnit] = useState<StatsUnit>('month');
+  const period = { unit, today, weekStartsOn };
+  const shifts = useShiftsToPrice(trendRange(period));
+  return (
+    <Card>
+      <CardHeading title={t('stats.trend.title')} />
+      <Segments
+        label={t('stats.trend.unit')}
+        options={UNITS.map(value => ({
+          value,
+          label: t(`stats.trend.${value}`),
+        }))}
+        value={unit}
+        onChange={setUnit}
+      />
+      <Loaded {...shifts} onRetry={onRetry}>
+        {finished => <Comparison {...trendOf(jobs, finished, period)} />}
+      </Loaded>
+    </Card>
+  );
+}
+
+function Comparison({ current, previous, hasSalary }: Trend) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      <SideBySide>
+        <Change
+          name={t('stats.hours')}
+          before={previous.totals.workedMin}
+          after={current.totals.workedMin}
+          write={format.duration}
+        />
+        <Change
+          name={t('stats.pay')}
+          before={previous.totals.pay}
+          after={current.totals.pay}
+          write={format.money}
+        />
+      </SideBySide>
+      <Text variant="caption" color="muted">
+        {t('stats.trend.compared', {
+          current: format.range(current.range),
+          previous: format.range(previous.range),
+        })}
+      </Text>
+      {hasSalary && (
+        <Text variant="caption" color="muted">
+          {t('stats.trend.salary')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface ChangeProps {
+  name: string;
+  before: number;
+  after: number;
+  write(value: number): string;
+}
+
+function Change({ name, before, after, write }: ChangeProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const change = percentChange(before, after);
+  const direction = change === null ? undefined : directionOf(change);
+  const verdict =
+    direction &&
+    t(`stats.trend.${direction}`, {
+      percent: format.percent(Math.abs(change ?? 0)),
+    });
+  const was = t('stats.trend.was', { figure: write(before) });
+  return (
+    <Column
+      gap="xs"
+      accessible
+      aria-label={[name, write(after), was, verdict].filter(Boolean).join(', ')}
+    >
+      <Text variant="overline" color="muted">
+        {name}
+      </Text>
+      <Text variant="figure" tabular>
+        {write(after)}
+      </Text>
+      <Text variant="caption" color="muted">
+        {was}
+      </Text>
+      {verdict !== undefined && (
+        <Row>
+          <Badge
+            label={verdict}
+            tone={direction === 'up' ? 'success' : 'info'}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function directionOf(change: number) {
+  if (change === 0) {
+    return 'level';
+  }
+  return change > 0 ? 'up' : 'down';
+}
