@@ -102,6 +102,14 @@ describe('entries', () => {
 });
 
 describe('photos', () => {
+  test('a refusal clears when the user writes on', async () => {
+    const { permissions } = await startEntry();
+    permissions.granted = false;
+    await tap('Camera');
+    await fill('What happened?', 'No photo');
+    expect(button('Open settings')).toBeNull();
+  });
+
   test('an entry takes ten', async () => {
     const { photos, files } = await startEntry();
     photos.chosen = 6;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { LIMITS, photosIn } from '@shiftworth/records';
 import { useTask } from '../../hooks/useTask';
@@ -23,6 +23,17 @@ export function useAttach(editor: EntryEditor, recorder: Recorder) {
 
   // The app can lock while the camera is up.
   useUnsavedInput(busy);
+
+  // The explanation gives its room back once the user carries on writing.
+  useEffect(
+    () =>
+      editor.state.subscribe((now, before) => {
+        if (now.entry !== before.entry) {
+          setDenied(null);
+        }
+      }),
+    [editor],
+  );
 
   function runWith(sensor: Sensor | null, work: () => Promise<void>) {
     return run(async () => {
