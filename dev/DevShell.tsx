@@ -5,6 +5,9 @@ import type { Services } from '../mobile/src/services';
 import { loadSampleData } from './loadSampleData';
 import { breakableStorage } from './menu/breakableStorage';
 import { DevMenu, type DevMenuRow } from './menu/DevMenu';
+import { faultRows } from './menu/faultRows';
+import { createFakeBilling } from './standIns/fakeBilling';
+import { createSwitchableNetwork } from './standIns/switchableNetwork';
 
 interface Props {
   services: Services;
@@ -14,7 +17,12 @@ interface Props {
 /** The app with the dev menu on its edge, for the phone's dev entry and the preview. */
 export function DevShell({ services, showMenu = true }: Props) {
   const devServices = useMemo(
-    () => ({ ...services, storage: breakableStorage(services.storage) }),
+    () => ({
+      ...services,
+      storage: breakableStorage(services.storage),
+      network: createSwitchableNetwork(services.network),
+      billing: createFakeBilling(services.clock.now),
+    }),
     [services],
   );
   const [launches, setLaunches] = useState(0);
@@ -26,11 +34,10 @@ export function DevShell({ services, showMenu = true }: Props) {
       onPress: () => loadSampleData(services).then(relaunch),
     },
     {
-      label: 'Fail storage writes',
-      onSwitch(on) {
-        devServices.storage.failWrites = on;
-      },
+      label: 'Become premium',
+      onPress: () => devServices.billing.purchase('yearly').then(relaunch),
     },
+    ...faultRows(devServices),
     {
       label: 'Erase everything',
       async onPress() {

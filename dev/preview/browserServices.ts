@@ -1,7 +1,9 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Services } from '../../mobile/src/services';
+import { billingWithoutStore } from '../../mobile/src/services/billing';
 import { deviceClock } from '../../mobile/src/services/clock';
 import { readDeviceLocale } from '../../mobile/src/services/locale';
+import { createDeviceNetwork } from '../../mobile/src/services/network';
 import { createDeviceStorage } from '../../mobile/src/services/storage';
 import { createRecordedAppSwitcher } from '../standIns/recordedAppSwitcher';
 import { createRecordedHaptics } from '../standIns/recordedHaptics';
@@ -10,6 +12,8 @@ import { createRecordedSplash } from '../standIns/recordedSplash';
 import { createScriptedBiometrics } from '../standIns/scriptedBiometrics';
 import { createStoredKeystore } from '../standIns/storedKeystore';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
+import { createBrowserDocuments } from './browserDocuments';
+import { createBrowserMedia } from './browserMedia';
 
 export const browserServices: Services = {
   // The libraries behind these three have browser builds of their own.
@@ -23,5 +27,9 @@ export const browserServices: Services = {
   biometrics: createScriptedBiometrics(),
   appSwitcher: createRecordedAppSwitcher(),
   uptime: deviceClock.now,
+  documents: createBrowserDocuments(),
+  media: createBrowserMedia(),
+  network: createDeviceNetwork(),
+  billing: billingWithoutStore,
   DateTimeDialog: BrowserDateTimeDialog,
 };

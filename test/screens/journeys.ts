@@ -1,5 +1,6 @@
 import type { Job, Shift } from '@shiftworth/records';
 import { storeRecords } from '../../dev/storeRecords';
+import { buyPremium } from '../../mobile/src/store/premiumActions';
 import { aJob } from '../builders';
 import { createPhone, fill, tap } from '../support';
 
@@ -13,20 +14,25 @@ export async function setUpJob(rate = '20') {
 type Options = Parameters<typeof createPhone>[0] & {
   jobs?: Job[];
   shifts?: Shift[];
+  premium?: boolean;
 };
 
 /** A phone that is past onboarding and holds these records. The app is not open yet. */
 export async function phoneWith({
   jobs = [aJob()],
   shifts = [],
+  premium = false,
   ...options
 }: Options = {}) {
   const phone = createPhone(options);
-  await storeRecords(phone.services, {
+  const store = await storeRecords(phone.services, {
     settings: phone.services.locale,
     jobs,
     shifts,
   });
+  if (premium) {
+    await buyPremium(store, phone.services.billing, 'monthly');
+  }
   return phone;
 }
 

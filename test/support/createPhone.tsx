@@ -1,5 +1,8 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { britishLocale } from '../../dev/standIns/britishLocale';
+import { createFakeBilling } from '../../dev/standIns/fakeBilling';
+import { createMemoryDocuments } from '../../dev/standIns/memoryDocuments';
+import { createMemoryMedia } from '../../dev/standIns/memoryMedia';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createRecordedAppSwitcher } from '../../dev/standIns/recordedAppSwitcher';
 import { createRecordedHaptics } from '../../dev/standIns/recordedHaptics';
@@ -7,6 +10,7 @@ import { createRecordedReminders } from '../../dev/standIns/recordedReminders';
 import { createRecordedSplash } from '../../dev/standIns/recordedSplash';
 import { createScriptedBiometrics } from '../../dev/standIns/scriptedBiometrics';
 import { createStoredKeystore } from '../../dev/standIns/storedKeystore';
+import { createSwitchableNetwork } from '../../dev/standIns/switchableNetwork';
 import { App } from '../../mobile/src/App';
 import type { Services } from '../../mobile/src/services';
 import type { DeviceLocale } from '../../mobile/src/services/locale';
@@ -49,6 +53,10 @@ export function createPhone({
     biometrics: createScriptedBiometrics(),
     appSwitcher: createRecordedAppSwitcher(),
     uptime: () => time.uptime,
+    documents: createMemoryDocuments(),
+    media: createMemoryMedia(),
+    network: createSwitchableNetwork(),
+    billing: createFakeBilling(() => time.now),
     DateTimeDialog: TypedDateTimeDialog,
   } satisfies Services;
 

@@ -1,12 +1,17 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSlot } from '../hooks/useSlot';
+import { DiaryEditorScreen } from '../screens/diaryEditor/DiaryEditorScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { LockSettingsScreen } from '../screens/lockSettings/LockSettingsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { PdfPreviewScreen } from '../screens/pdfPreview/PdfPreviewScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { ShiftEditorScreen } from '../screens/shiftEditor/ShiftEditorScreen';
+import { SimulatorScreen } from '../screens/simulator/SimulatorScreen';
 import { settingsSlot } from '../store/slots';
 import { useColors } from '../ui';
 import type { AppRoutes } from './routes';
@@ -32,6 +37,11 @@ export function AppNavigator() {
             <Stack.Screen name="JobEditor" component={JobEditorScreen} />
             <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Simulator" component={SimulatorScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
+            <Stack.Screen name="DiaryEditor" component={DiaryEditorScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -4,11 +4,15 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
+import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StatsScreen } from '../screens/stats/StatsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { Icon, type Glyph } from '../ui';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -42,6 +46,16 @@ export function Tabs() {
         name="History"
         component={HistoryScreen}
         options={tab(t('history.title'), CalendarDays)}
+      />
+      <Tab.Screen
+        name="Stats"
+        component={StatsScreen}
+        options={tab(t('stats.title'), ChartColumn)}
+      />
+      <Tab.Screen
+        name="Diary"
+        component={DiaryScreen}
+        options={tab(t('diary.title'), NotebookPen)}
       />
       <Tab.Screen
         name="Settings"

@@ -1,10 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { LocalDate, Shift } from '@shiftworth/records';
+import type {
+  DateRange,
+  LocalDate,
+  Shift,
+  ShiftFilter,
+} from '@shiftworth/records';
 import type { RuleGroupName } from '../components/jobForm/ruleGroups';
 
 export type TabRoutes = {
   Today: undefined;
   History: undefined;
+  Stats: undefined;
+  Diary: undefined;
   Settings: undefined;
 };
 
@@ -18,7 +25,19 @@ export type AppRoutes = {
   JobEditor: { jobId?: string; onlyRules?: RuleGroupName };
   LockSettings: undefined;
   Privacy: undefined;
+  /** After a purchase it gives way to `next`, or else goes back. */
+  Paywall: { next?: PremiumDestination };
+  Simulator: undefined;
+  Export: { range?: DateRange; filter?: ShiftFilter };
+  PdfPreview: { uri: string };
+  /** Adds an entry when there is no `entryId`. */
+  DiaryEditor: { entryId?: string };
 };
+
+export type PremiumDestination =
+  | { name: 'Export'; params: AppRoutes['Export'] }
+  | { name: 'Simulator'; params?: undefined }
+  | { name: 'DiaryEditor'; params: AppRoutes['DiaryEditor'] };
 
 declare global {
   namespace ReactNavigation {

@@ -1,11 +1,15 @@
 import type { Services } from '.';
 import { deviceAppSwitcher } from './appSwitcher';
+import { billingWithoutStore } from './billing';
 import { deviceBiometrics } from './biometrics';
 import { deviceClock } from './clock';
 import { DateTimeDialog } from './DateTimeDialog';
+import { createDeviceDocuments } from './documents';
 import { deviceHaptics } from './haptics';
 import { deviceKeystore } from './keystore';
 import { readDeviceLocale } from './locale';
+import { createDeviceMedia } from './media';
+import { createDeviceNetwork } from './network';
 import { createDeviceReminders } from './reminders';
 import { deviceSplash } from './splash';
 import { createDeviceStorage } from './storage';
@@ -23,6 +27,10 @@ export function createDeviceServices(): Services {
     biometrics: deviceBiometrics,
     appSwitcher: deviceAppSwitcher,
     uptime: deviceUptime,
+    documents: createDeviceDocuments(),
+    media: createDeviceMedia(),
+    network: createDeviceNetwork(),
+    billing: billingWithoutStore,
     DateTimeDialog,
   };
 }

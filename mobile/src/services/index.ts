@@ -1,11 +1,15 @@
 import type { ComponentType } from 'react';
 import type { AppSwitcher } from './appSwitcher';
+import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { DateTimeDialogProps } from './DateTimeDialog';
+import type { Documents } from './documents';
 import type { Haptics } from './haptics';
 import type { Keystore } from './keystore';
 import type { DeviceLocale } from './locale';
+import type { Media } from './media';
+import type { Network } from './network';
 import type { Reminders } from './reminders';
 import type { Splash } from './splash';
 import type { KeyValueStorage } from './storage';
@@ -23,6 +27,10 @@ export interface Services {
   biometrics: Biometrics;
   appSwitcher: AppSwitcher;
   uptime: Uptime;
+  documents: Documents;
+  media: Media;
+  network: Network;
+  billing: Billing;
   /** Open for as long as it is mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
 }

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import {
   idSchema,
+  instantSchema,
   jobSchema,
   localDateSchema,
   settingsSchema,
   shiftSchema,
+  type Instant,
   type Job,
   type LocalDate,
   type Settings,
@@ -39,6 +41,13 @@ export const activeJobIdSlot: Slot<string | null> = {
   empty: null,
 };
 
+/** When the cached entitlement expires. Null if there has never been one. */
+export const premiumUntilSlot: Slot<Instant | null> = {
+  key: 'premiumUntil',
+  schema: instantSchema.nullable(),
+  empty: null,
+};
+
 const shiftIndexSchema = z.object({
   /** No day outside this range holds a shift. */
   days: z.object({ from: localDateSchema, to: localDateSchema }).nullable(),
@@ -67,5 +76,6 @@ export const LAUNCH_SLOTS: Slot<unknown>[] = [
   openShiftSlot,
   activeJobIdSlot,
   shiftIndexSlot,
+  premiumUntilSlot,
   lockSlot,
 ];

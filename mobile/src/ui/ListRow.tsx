@@ -1,13 +1,17 @@
+import { ActivityIndicator } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
+import { useColors } from './useColors';
 
 interface Props extends RowContentProps {
   onPress?(): void;
+  busy?: boolean;
 }
 
-export function ListRow({ onPress, ...content }: Props) {
+export function ListRow({ onPress, busy, ...content }: Props) {
+  const colors = useColors();
   if (!onPress) {
     return <RowContent {...content} />;
   }
@@ -15,6 +19,7 @@ export function ListRow({ onPress, ...content }: Props) {
     <Touchable
       aria-label={content.title}
       aria-valuetext={content.detail}
+      aria-busy={busy}
       onPress={onPress}
     >
       <RowContent
@@ -22,7 +27,11 @@ export function ListRow({ onPress, ...content }: Props) {
         trailing={
           <>
             {content.trailing}
-            <Icon glyph={ChevronRight} size="sm" color="muted" />
+            {busy ? (
+              <ActivityIndicator aria-hidden color={colors.accent} />
+            ) : (
+              <Icon glyph={ChevronRight} size="sm" color="muted" />
+            )}
           </>
         }
       />

@@ -20,6 +20,8 @@ const rateSchema = z.object({
   label: z.string(),
   /** Per hour, or per shift when that is the job's rate type. */
   amounts: z.tuple([datedAmountSchema], datedAmountSchema),
+  /** Removed by the user, but kept for the shifts that were worked at it. */
+  retired: z.boolean().optional(),
 });
 
 export const jobSchema = z.object({
@@ -46,6 +48,18 @@ export function rateAmountOn(
     throw new Error(`Job ${job.id} has no rate ${rateId}`);
   }
   return inForce(rate.amounts, date).amount;
+}
+
+/** The rates that a new shift may take. A free user has one a job. */
+export function choosableRates(
+  job: Job,
+  date: LocalDate,
+  isPremium: boolean,
+): Rate[] {
+  const hasChoice = isPremium && inForce(job.rules, date).rateType !== 'fixed';
+  return job.rates.filter(
+    ({ id, retired }) => id === job.defaultRateId || (hasChoice && !retired),
+  );
 }
 
 /** The days on which a rate or a rule of the job changed, oldest first. */

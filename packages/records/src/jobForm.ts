@@ -1,10 +1,24 @@
 import { z } from 'zod';
-import { inForce, revise } from './dated';
-import { amountSchema, type Instant, type LocalDate } from './fields';
-import { jobSchema, rateAmountOn, type Job } from './job';
-import { payRulesSchema, type PayRules } from './payRules';
+import { inForce } from './dated';
+import {
+  amountSchema,
+  idSchema,
+  nameSchema,
+  type Instant,
+  type LocalDate,
+} from './fields';
+import { jobSchema, rateAmountOn, type Job, type Rate } from './job';
+import { payRulesSchema } from './payRules';
 
-const formRulesSchema = payRulesSchema.omit({ fixedAmount: true });
+export const formRulesSchema = payRulesSchema.omit({ fixedAmount: true });
+
+const extraRateSchema = z.object({
+  rateId: idSchema,
+  label: nameSchema,
+  amount: amountSchema,
+});
+
+export type RateForm = z.infer<typeof extraRateSchema>;
 
 /** A job as the user fills it in: one set of terms, without their history. */
 export const jobFormSchema = formRulesSchema
@@ -13,6 +27,7 @@ export const jobFormSchema = formRulesSchema
     color: jobSchema.shape.color,
     /** The base rate, or the salary of a fixed job. */
     amount: amountSchema,
+    extraRates: z.array(extraRateSchema),
   })
   .refine(form => form.nightStart !== form.nightEnd, {
     path: ['nightEnd'],
@@ -21,12 +36,16 @@ export const jobFormSchema = formRulesSchema
 
 export type JobForm = z.infer<typeof jobFormSchema>;
 
+export function rateFromForm({ rateId, label, amount }: RateForm): Rate {
+  return { id: rateId, label, amounts: [{ from: null, amount }] };
+}
+
 export function jobFromForm(
   form: JobForm,
   newId: () => string,
   now: Instant,
 ): Job {
-  const { name, color, amount, ...rules } = form;
+  const { name, color, amount, extraRates, ...rules } = form;
   const isFixed = rules.rateType === 'fixed';
   const rateId = newId();
   return {
@@ -35,12 +54,9 @@ export function jobFromForm(
     color,
     defaultRateId: rateId,
     rates: [
-      {
-        id: rateId,
-        label: '',
-        amounts: [{ from: null, amount: isFixed ? 0 : amount }],
-      },
-    ],
+      { rateId, label: '', amount: isFixed ? 0 : amount },
+      ...extraRates,
+    ].map(rateFromForm),
     rules: [{ ...rules, from: null, fixedAmount: isFixed ? amount : null }],
     archived: false,
     createdAt: now,
@@ -59,51 +75,12 @@ export function formFromJob(job: Job, date: LocalDate): JobForm {
     name: job.name,
     color: job.color,
     amount,
+    extraRates: job.rates
+      .filter(({ id, retired }) => id !== job.defaultRateId && !retired)
+      .map(({ id, label }) => ({
+        rateId: id,
+        label,
+        amount: rateAmountOn(job, id, date),
+      })),
   };
-}
-
-/** Whether an edit can change what a shift pays, so that it needs a date. */
-export function changesPay(before: JobForm, after: JobForm): boolean {
-  return (
-    before.amount !== after.amount ||
-    Object.keys(changedRules(before, after)).length > 0
-  );
-}
-
-/** Applies what was edited from a date on, or to all shifts when `from` is null. */
-export function reviseJob(
-  job: Job,
-  before: JobForm,
-  after: JobForm,
-  from: LocalDate | null,
-): Job {
-  const { name, color, amount, rateType } = after;
-  const amountIsNew = amount !== before.amount || rateType !== before.rateType;
-  const ruleChange = {
-    ...changedRules(before, after),
-    ...(amountIsNew && rateType === 'fixed' && { fixedAmount: amount }),
-  };
-  return {
-    ...job,
-    name,
-    color,
-    rules:
-      Object.keys(ruleChange).length > 0
-        ? revise(job.rules, ruleChange, from)
-        : job.rules,
-    rates: job.rates.map(rate =>
-      amountIsNew && rateType !== 'fixed' && rate.id === job.defaultRateId
-        ? { ...rate, amounts: revise(rate.amounts, { amount }, from) }
-        : rate,
-    ),
-  };
-}
-
-function changedRules(before: JobForm, after: JobForm): Partial<PayRules> {
-  const changed = formRulesSchema
-    .keyof()
-    .options.filter(
-      field => JSON.stringify(before[field]) !== JSON.stringify(after[field]),
-    );
-  return Object.fromEntries(changed.map(field => [field, after[field]]));
 }

@@ -15,5 +15,6 @@ export function blankJobForm(
     name: '',
     color: unused ?? jobColors.blue,
     amount: NaN,
+    extraRates: [],
   };
 }

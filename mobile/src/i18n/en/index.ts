@@ -1,4 +1,5 @@
 import device from './device.json';
+import diary from './diary.json';
 import editor from './editor.json';
 import failures from './failures.json';
 import history from './history.json';
@@ -7,8 +8,12 @@ import jobs from './jobs.json';
 import lock from './lock.json';
 import onboarding from './onboarding.json';
 import pay from './pay.json';
+import premium from './premium.json';
+import report from './report.json';
 import settings from './settings.json';
 import shift from './shift.json';
+import simulator from './simulator.json';
+import stats from './stats.json';
 import today from './today.json';
 import ui from './ui.json';
 import units from './units.json';
@@ -16,6 +21,7 @@ import validation from './validation.json';
 
 export const en = {
   device,
+  diary,
   editor,
   failures,
   history,
@@ -24,8 +30,12 @@ export const en = {
   lock,
   onboarding,
   pay,
+  premium,
+  report,
   settings,
   shift,
+  simulator,
+  stats,
   today,
   ui,
   units,

@@ -9,6 +9,7 @@ import { RULE_GROUPS } from '../../components/jobForm/ruleGroups';
 import type { AppRoutes } from '../../navigation/routes';
 import { Button, Screen, Section } from '../../ui';
 import { ColorField } from './ColorField';
+import { ExtraRates } from './ExtraRates';
 import { FromWhenSheet } from './FromWhenSheet';
 import { PayChanges } from './PayChanges';
 import { RetireButtons } from './RetireButtons';
@@ -50,6 +51,7 @@ export function JobEditorScreen({
           <JobNameField />
           <ColorField />
           <JobPayFields />
+          <ExtraRates />
           <Section title={t('job.rules')}>
             <RuleRows />
           </Section>

@@ -49,7 +49,7 @@ export function useJobEditor(jobId: string | undefined) {
 
   const submit = form.handleSubmit(after => {
     const hasShifts = job !== undefined && (countByJob[job.id] ?? 0) > 0;
-    if (hasShifts && changesPay(before, after)) {
+    if (hasShifts && changesPay(job, before, after)) {
       setAwaitingDate(after);
     } else {
       save(after, null);

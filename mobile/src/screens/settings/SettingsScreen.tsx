@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui';
+import { DataSection } from './DataSection';
+import { PremiumSection } from './PremiumSection';
 import { PrivacySection } from './PrivacySection';
 import { RegionSection } from './RegionSection';
 import { WorkSection } from './WorkSection';
@@ -9,8 +11,10 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')}>
       <WorkSection />
+      <DataSection />
       <RegionSection />
       <PrivacySection />
+      <PremiumSection />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Job, Shift } from '@shiftworth/records';
+import { RateField } from '../../components/RateField';
 import { useField } from '../../hooks/useField';
 import { useSlot } from '../../hooks/useSlot';
-import { useFormat } from '../../providers/FormatProvider';
 import { jobsSlot } from '../../store/slots';
 import { SelectField } from '../../ui';
 import type { ShiftForm } from './form/shiftForm';
@@ -11,7 +11,6 @@ import type { ShiftForm } from './form/shiftForm';
 /** The job and the rate, each only where there is a choice. */
 export function JobFields({ job, saved }: { job: Job; saved?: Shift }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { control, setValue, watch } = useFormContext<ShiftForm>();
   const jobField = useField(control, 'jobId');
   const [date, rateId] = watch(['date', 'rateId']);
@@ -40,18 +39,13 @@ export function JobFields({ job, saved }: { job: Job; saved?: Shift }) {
           onChange={changeJob}
         />
       )}
-      {job.rates.length > 1 && (
-        <SelectField
-          label={t('editor.rate')}
-          hint={format.jobPay(job, date, rateId)}
-          options={job.rates.map(({ id, label }) => ({
-            value: id,
-            label: label || t('editor.baseRate'),
-          }))}
-          value={rateId}
-          onChange={changeRate}
-        />
-      )}
+      <RateField
+        job={job}
+        date={date}
+        savedRateId={saved?.rateId}
+        value={rateId}
+        onChange={changeRate}
+      />
     </>
   );
 }

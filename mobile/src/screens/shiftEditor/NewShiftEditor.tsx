@@ -5,6 +5,7 @@ import { v4 as newId } from 'uuid';
 import type { LocalDate } from '@shiftworth/records';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useActiveJob } from '../../hooks/useActiveJob';
+import { useIsPremium } from '../../hooks/usePremium';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { Button, Loading, Notice, Screen } from '../../ui';
 import { proposeShift } from './form/proposeShift';
@@ -17,15 +18,16 @@ export function NewShiftEditor({ date }: { date?: LocalDate }) {
   const navigation = useNavigation();
   const store = useRecordStore();
   const job = useActiveJob();
+  const isPremium = useIsPremium();
   const [subject] = useState(() => ({ id: newId(), zone: store.clock.zone() }));
   const [proposal, setProposal] = useState<ShiftForm>();
   const [error, setError] = useState<unknown>();
 
   useEffect(() => {
     if (job) {
-      proposeShift(store, job, date).then(setProposal, setError);
+      proposeShift(store, job, isPremium, date).then(setProposal, setError);
     }
-  }, [store, job, date]);
+  }, [store, job, isPremium, date]);
 
   if (proposal) {
     return <ShiftEditor initial={proposal} subject={subject} />;

@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { LIMITS, noteSchema, SHIFT_TYPES } from '@shiftworth/records';
+import { LIMITS, noteSchema, SHIFT_TYPES, type Job } from '@shiftworth/records';
+import { RateField } from '../../components/RateField';
+import { useToday } from '../../hooks/useNow';
 import type { ShiftDetails } from '../../store/clockActions';
 import { SegmentsField, TextField } from '../../ui';
 
 interface Props {
+  job: Job;
   details: ShiftDetails;
   onChange(change: Partial<ShiftDetails>): void;
 }
 
-export function ShiftDetailsFields({ details, onChange }: Props) {
+export function ShiftDetailsFields({ job, details, onChange }: Props) {
   const { t } = useTranslation();
+  const today = useToday();
   return (
     <>
       <SegmentsField
@@ -20,6 +24,13 @@ export function ShiftDetailsFields({ details, onChange }: Props) {
         }))}
         value={details.type}
         onChange={type => onChange({ type })}
+      />
+      <RateField
+        job={job}
+        date={today}
+        savedRateId={details.rateId}
+        value={details.rateId}
+        onChange={rateId => onChange({ rateId })}
       />
       <TextField
         multiline

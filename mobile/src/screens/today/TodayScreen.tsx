@@ -61,6 +61,7 @@ function TimeClock({ job }: { job: Job }) {
         onDiscard={clock.discard}
       />
       <ShiftDetailsFields
+        job={job}
         details={clock.details}
         onChange={clock.changeDetails}
       />

@@ -1,6 +1,13 @@
 import { useState } from 'react';
-import { noteSchema, type Job, type Shift } from '@shiftworth/records';
+import {
+  choosableRates,
+  noteSchema,
+  type Job,
+  type Shift,
+} from '@shiftworth/records';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useToday } from '../../hooks/useNow';
+import { useIsPremium } from '../../hooks/usePremium';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { useUnsavedInput } from '../../providers/UnsavedInputProvider';
 import { describeOpenShift, type ShiftDetails } from '../../store/clockActions';
@@ -10,10 +17,14 @@ export function useShiftDetails(job: Job, openShift: Shift | null) {
   const store = useRecordStore();
   const attempt = useAttempt();
   const [entered, setEntered] = useState<Partial<ShiftDetails>>({});
+  // A rate chosen before clocking in may since have gone, with its job or with premium.
+  const chosenRate = choosableRates(job, useToday(), useIsPremium()).find(
+    ({ id }) => id === entered.rateId,
+  );
   const details: ShiftDetails = {
     type: entered.type ?? openShift?.type ?? 'normal',
     note: entered.note ?? openShift?.note ?? '',
-    rateId: openShift?.rateId ?? job.defaultRateId,
+    rateId: openShift?.rateId ?? chosenRate?.id ?? job.defaultRateId,
   };
   useUnsavedInput(details.note !== (openShift?.note ?? ''));
 

@@ -1,6 +1,7 @@
 import { v4 as newId } from 'uuid';
 import { addDays, datesIn, localDateOf, MINUTE } from '@shiftworth/pay';
 import {
+  choosableRates,
   findShiftProblem,
   type Job,
   type LocalDate,
@@ -21,6 +22,7 @@ const DAYS_TO_LOOK_BACK = 31;
 export async function proposeShift(
   store: RecordStore,
   activeJob: Job,
+  isPremium: boolean,
   date?: LocalDate,
 ): Promise<ShiftForm> {
   const blank: ShiftForm = {
@@ -38,18 +40,27 @@ export async function proposeShift(
   if (!last) {
     return blank;
   }
-  const form = { ...blank, ...repeatOf(last, await store.read(jobsSlot)) };
+  const job =
+    (await store.read(jobsSlot)).find(
+      ({ id, archived }) => id === last.jobId && !archived,
+    ) ?? activeJob;
+  const rate = choosableRates(job, blank.date, isPremium).find(
+    ({ id }) => id === last.rateId,
+  );
+  const form = {
+    ...blank,
+    ...repeatOf(last),
+    jobId: job.id,
+    rateId: rate?.id ?? job.defaultRateId,
+  };
   return { ...form, date: date ?? (await latestFreeDay(store, form)) };
 }
 
-function repeatOf(last: Shift, jobs: Job[]) {
-  const { jobId, rateId, type, start, end, extraDay, breaks } =
-    formFromShift(last);
-  const isCurrentJob = jobs.some(job => job.id === jobId && !job.archived);
+function repeatOf(last: Shift) {
+  const { type, start, end, extraDay, breaks } = formFromShift(last);
   // To the minute, a clock-in and out by mistake would read as 24 hours.
   const isMistap = last.end !== null && last.end - last.start < MINUTE;
   return {
-    ...(isCurrentJob && { jobId, rateId }),
     ...(!isMistap && { start, end }),
     type,
     // Seconds are not repeated, so neither is what only they made up.

@@ -1,6 +1,7 @@
 import { aJob } from '../../../test/builders';
 import { changeDatesOf, withoutChangeOn } from './job';
-import { changesPay, formFromJob, reviseJob } from './jobForm';
+import { formFromJob } from './jobForm';
+import { changesPay, reviseJob } from './reviseJob';
 
 const APRIL = '2026-04-01';
 
@@ -43,7 +44,7 @@ test('moving to a salary keeps the hourly past', () => {
 
 test('a new name needs no date', () => {
   const before = formFromJob(aJob(), APRIL);
-  expect(changesPay(before, { ...before, name: 'Depot' })).toBe(false);
+  expect(changesPay(aJob(), before, { ...before, name: 'Depot' })).toBe(false);
 });
 
 test('a rate and a rule changed together are one change', () => {

@@ -1,0 +1,29 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Coins from 'lucide-react-native/icons/coins';
+import FileText from 'lucide-react-native/icons/file-text';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useTranslation } from 'react-i18next';
+import { Card, Icon, Row, Text } from '../../ui';
+
+const FEATURES = [
+  { name: 'export', glyph: FileText },
+  { name: 'stats', glyph: ChartColumn },
+  { name: 'forecast', glyph: TrendingUp },
+  { name: 'rates', glyph: Coins },
+  { name: 'diary', glyph: NotebookPen },
+] as const;
+
+export function PremiumFeatures() {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {FEATURES.map(({ name, glyph }) => (
+        <Row key={name} gap="md">
+          <Icon glyph={glyph} color="accent" />
+          <Text>{t(`premium.features.${name}`)}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+import { useIsPremium, useOpenPremium } from '../../hooks/usePremium';
+import { Badge, ListCard, ListRow, Section } from '../../ui';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const openPremium = useOpenPremium();
+  const premiumBadge = !useIsPremium() && <Badge label={t('premium.badge')} />;
+  return (
+    <Section title={t('settings.data')}>
+      <ListCard>
+        <ListRow
+          glyph={FileText}
+          title={t('settings.export')}
+          detail={t('settings.exportHint')}
+          trailing={premiumBadge}
+          onPress={() => openPremium({ name: 'Export', params: {} })}
+        />
+      </ListCard>
+    </Section>
+  );
+}
