@@ -141,7 +141,7 @@ test('another job brings its own rates', async () => {
     { id: 'lead', label: 'Lead', amounts: [{ from: null, amount: 15 }] },
   ];
   const cafe = aJob({ id: 'cafe', name: 'Café', defaultRateId: 'base', rates });
-  await addShift('09:00', '17:00', { jobs: [aJob(), cafe] });
+  await addShift('09:00', '17:00', { premium: true, jobs: [aJob(), cafe] });
   expect(screen.queryByText('Rate')).toBeNull();
   await choose('Job', 'Café');
   expectField('Rate', 'Base rate');
