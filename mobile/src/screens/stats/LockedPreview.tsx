@@ -8,6 +8,7 @@ import { useOpenPremium } from '../../hooks/usePremium';
 import { Badge, Card, Icon, ListCard, ListRow } from '../../ui';
 import { CardHeading } from './CardHeading';
 import { Bars } from './chart/Bars';
+import { CommunityRow } from './CommunityRow';
 
 /** Shapes without a scale, so that they cannot be read as anyone's hours. */
 const EXAMPLE_BARS = [
@@ -66,6 +67,7 @@ export function LockedPreview() {
           detail={t('stats.locked.simulatorDetail')}
           onPress={() => openPremium({ name: 'Simulator' })}
         />
+        <CommunityRow />
       </ListCard>
     </>
   );

@@ -7,7 +7,8 @@ import { space } from '@shiftworth/theme';
 import { useIsPremium, useOpenPremium } from '../../hooks/usePremium';
 import { useSlot } from '../../hooks/useSlot';
 import { shiftIndexSlot } from '../../store/slots';
-import { Button, Chip, Notice, Screen } from '../../ui';
+import { Button, Chip, ListCard, Notice, Screen } from '../../ui';
+import { CommunityRow } from './CommunityRow';
 import { LockedPreview } from './LockedPreview';
 import { SimulatorButton } from './SimulatorButton';
 import { StatsCards } from './StatsCards';
@@ -42,6 +43,11 @@ export function StatsScreen() {
       }
     >
       {isPremium ? stats : <LockedPreview />}
+      {isPremium && (
+        <ListCard>
+          <CommunityRow />
+        </ListCard>
+      )}
     </Screen>
   );
 }

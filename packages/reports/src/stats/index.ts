@@ -11,3 +11,4 @@ export {
 } from './seriesOf';
 export { percentChange, trendOf, trendRange, type Trend } from './trendOf';
 export { usualWeekOf, type UsualWeek } from './usualWeekOf';
+export { lastFinishedWeek, weekSummaryOf } from './weekSummaryOf';
