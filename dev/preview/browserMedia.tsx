@@ -14,6 +14,19 @@ const files: Media['files'] = {
     const file = await caches.match(name, { cacheName: CACHE });
     return file ? URL.createObjectURL(await file.blob()) : null;
   },
+  async read(name) {
+    const file = await caches.match(name, { cacheName: CACHE });
+    if (!file) {
+      throw new Error(`There is no file ${name}.`);
+    }
+    const bytes = new Uint8Array(await file.arrayBuffer());
+    return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
+  },
+  async write(name, base64) {
+    const cache = await caches.open(CACHE);
+    const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
+    await cache.put(name, new Response(bytes));
+  },
   async remove(name) {
     const cache = await caches.open(CACHE);
     await cache.delete(name);

@@ -28,15 +28,25 @@ export function createMemoryMedia() {
 }
 
 function createMemoryFiles() {
-  const names = new Set<string>();
+  /** Each file's content in base64, by its name. */
+  const names = new Map<string, string>();
   const files = {
     names,
     isFull: false,
-    async keep(_temporaryUri: string, name: string) {
+    keep: (temporaryUri: string, name: string): Promise<void> =>
+      files.write(name, btoa(temporaryUri)),
+    async read(name: string) {
+      const content = names.get(name);
+      if (content === undefined) {
+        throw new Error(`There is no file ${name}.`);
+      }
+      return content;
+    },
+    async write(name: string, content: string) {
       if (files.isFull) {
         throw new Error('The disk is set to be full.');
       }
-      names.add(name);
+      names.set(name, content);
     },
     uriOf: async (name: string) =>
       names.has(name) ? `memory://${name}` : null,

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSettings } from './hooks/useSettings';
 import { AppNavigator } from './navigation/AppNavigator';
 import { BackgroundWork } from './providers/BackgroundWork';
+import { BackupProvider } from './providers/BackupProvider';
 import { FormatProvider } from './providers/FormatProvider';
 import { ServicesProvider } from './providers/ServicesProvider';
 import { UnsavedInputProvider } from './providers/UnsavedInputProvider';
@@ -37,16 +38,18 @@ function LaunchedApp() {
   return (
     <FormatProvider currency={currency}>
       <UnsavedInputProvider>
-        <LockGate>
-          <ToastHost>
-            <OverlayHost>
-              <ConfirmHost>
-                <AppNavigator />
-                <BackgroundWork />
-              </ConfirmHost>
-            </OverlayHost>
-          </ToastHost>
-        </LockGate>
+        <BackupProvider>
+          <LockGate>
+            <ToastHost>
+              <OverlayHost>
+                <ConfirmHost>
+                  <AppNavigator />
+                  <BackgroundWork />
+                </ConfirmHost>
+              </OverlayHost>
+            </ToastHost>
+          </LockGate>
+        </BackupProvider>
       </UnsavedInputProvider>
     </FormatProvider>
   );

@@ -45,7 +45,7 @@ export async function checkShift(
   }
 }
 
-/** The one way a finished shift gets into storage. */
+/** The one way a new or edited shift gets into storage. */
 export async function fileShift(
   draft: Draft,
   shift: Shift,
@@ -92,4 +92,28 @@ export async function readAllShifts(reader: SlotReader): Promise<Shift[]> {
   return days
     ? (await reader.readAll(datesIn(days).map(shiftDaySlot))).flat()
     : [];
+}
+
+/** For shifts that have been checked already, as a restored backup's have. */
+export async function replaceAllShifts(
+  draft: Draft,
+  shifts: Shift[],
+): Promise<void> {
+  for (const { start } of await readAllShifts(draft)) {
+    draft.write(shiftDaySlot(storageDayOf(start)), []);
+  }
+  const byDay = new Map<LocalDate, Shift[]>();
+  const countByJob: Record<string, number> = {};
+  for (const shift of shifts) {
+    const day = storageDayOf(shift.start);
+    byDay.set(day, [...(byDay.get(day) ?? []), shift]);
+    countByJob[shift.jobId] = (countByJob[shift.jobId] ?? 0) + 1;
+  }
+  byDay.forEach((ofDay, day) => draft.write(shiftDaySlot(day), ofDay));
+  const dates = [...byDay.keys()].sort();
+  const [from, to] = [dates[0], dates[dates.length - 1]];
+  draft.write(shiftIndexSlot, {
+    days: from && to ? { from, to } : null,
+    countByJob,
+  });
 }

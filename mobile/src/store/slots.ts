@@ -12,24 +12,31 @@ import {
   type Settings,
   type Shift,
 } from '@shiftworth/records';
+import { accountSlot } from './account/accountSlot';
+import { backupSlot } from './backup/backupSlot';
+import { communitySlot } from './community/communitySlot';
+import { changeCountSlot, changedAtSlot } from './core/changeCountSlot';
 import type { Slot } from './core/slot';
 import { lockSlot } from './lock/lockSlot';
 
 /** Null until onboarding is done. */
 export const settingsSlot: Slot<Settings | null> = {
   key: 'settings',
+  isBackedUp: true,
   schema: settingsSchema.nullable(),
   empty: null,
 };
 
 export const jobsSlot: Slot<Job[]> = {
   key: 'jobs',
+  isBackedUp: true,
   schema: z.array(jobSchema),
   empty: [],
 };
 
 export const openShiftSlot: Slot<Shift | null> = {
   key: 'openShift',
+  isBackedUp: true,
   schema: shiftSchema.nullable(),
   empty: null,
 };
@@ -66,7 +73,12 @@ const NO_SHIFTS: Shift[] = [];
 
 /** The finished shifts that start on one day in UTC. */
 export function shiftDaySlot(day: LocalDate): Slot<Shift[]> {
-  return { key: `shifts/${day}`, schema: shiftListSchema, empty: NO_SHIFTS };
+  return {
+    key: `shifts/${day}`,
+    isBackedUp: true,
+    schema: shiftListSchema,
+    empty: NO_SHIFTS,
+  };
 }
 
 /** Read before the first screen. None of them grows with the history. */
@@ -77,5 +89,10 @@ export const LAUNCH_SLOTS: Slot<unknown>[] = [
   activeJobIdSlot,
   shiftIndexSlot,
   premiumUntilSlot,
+  accountSlot,
+  backupSlot,
+  changeCountSlot,
+  changedAtSlot,
+  communitySlot,
   lockSlot,
 ];

@@ -6,6 +6,7 @@ import type { Slot } from './core/slot';
 
 export const savedViewsSlot: Slot<SavedView[]> = {
   key: 'savedViews',
+  isBackedUp: true,
   schema: z.array(savedViewSchema),
   empty: [],
 };

@@ -46,7 +46,7 @@ export function ClipRow({
         />
         {uri === null ? (
           <Text variant="caption" color="muted">
-            {t('diary.clips.missing')}
+            {t(clip.remoteKey ? 'diary.clips.inCloud' : 'diary.clips.missing')}
           </Text>
         ) : (
           <ClipProgress

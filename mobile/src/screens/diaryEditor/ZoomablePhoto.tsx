@@ -74,7 +74,12 @@ export function ZoomablePhoto({ photo, label, onSwipe }: Props) {
       >
         {uri === undefined && <Loading />}
         {uri === null && (
-          <Notice glyph={ImageOff} title={t('diary.photos.missing')} />
+          <Notice
+            glyph={ImageOff}
+            title={t(
+              photo.remoteKey ? 'diary.photos.inCloud' : 'diary.photos.missing',
+            )}
+          />
         )}
         {uri && (
           <Animated.View style={[styles.fill, zoomed]}>

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 import { jobFormSchema } from '@shiftworth/records';
 import { CurrencyField } from '../../components/CurrencyField';
@@ -18,6 +20,7 @@ import { Button, Screen, Section, Text } from '../../ui';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const store = useRecordStore();
   const [settings, setSettings] = useState(useSettings());
   const form = useSchemaForm(
@@ -41,6 +44,12 @@ export function OnboardingScreen() {
       <JobFormPages form={form}>
         <Screen title={t('onboarding.title')} footer={footer}>
           <Text color="muted">{t('onboarding.intro')}</Text>
+          <Button
+            look="soft"
+            glyph={CloudDownload}
+            label={t('onboarding.restore')}
+            onPress={() => navigation.navigate('Restore')}
+          />
           <JobNameField />
           <JobPayFields />
           <Section title={t('job.rules')}>

@@ -2,6 +2,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { useIsPremium, useOpenPremium } from '../../hooks/usePremium';
 import { Badge, ListCard, ListRow, Section } from '../../ui';
+import { BackupRow } from '../backup/BackupRow';
 
 export function DataSection() {
   const { t } = useTranslation();
@@ -10,6 +11,7 @@ export function DataSection() {
   return (
     <Section title={t('settings.data')}>
       <ListCard>
+        <BackupRow />
         <ListRow
           glyph={FileText}
           title={t('settings.export')}

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { FORMAT_VERSION } from '@shiftworth/records';
 import { Failure } from '../../i18n/Failure';
 import type { KeyValueStorage } from '../../services/storage';
-import { valueIn, type Slot, type SlotValues } from './slot';
+import {
+  readerOf,
+  valueIn,
+  type Slot,
+  type SlotReader,
+  type SlotValues,
+} from './slot';
 
 // SQLite on Android limits the variables in one query.
 const KEYS_PER_READ = 500;
@@ -31,6 +37,11 @@ export async function readSlots(
     throw new Failure('failures.unreadable', cause);
   }
   return values;
+}
+
+/** Reads storage itself each time, and remembers nothing. */
+export function createDiskReader(storage: KeyValueStorage): SlotReader {
+  return readerOf(slots => readSlots(storage, slots));
 }
 
 export async function writeSlots(

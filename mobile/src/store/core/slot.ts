@@ -6,6 +6,8 @@ export interface Slot<T> {
   schema: z.ZodType<T>;
   /** The value until something is written. */
   empty: T;
+  /** Backups hold it, so writing it counts as a change. */
+  isBackedUp?: true;
 }
 
 export interface SlotReader {
@@ -18,4 +20,16 @@ export type SlotValues = ReadonlyMap<string, unknown>;
 export function valueIn<T>(values: SlotValues, slot: Slot<T>): T {
   // Only values that passed the slot's schema are ever put under its key.
   return values.has(slot.key) ? (values.get(slot.key) as T) : slot.empty;
+}
+
+export function readerOf(
+  load: (slots: Slot<unknown>[]) => Promise<SlotValues>,
+): SlotReader {
+  return {
+    read: async slot => valueIn(await load([slot]), slot),
+    async readAll(slots) {
+      const values = await load(slots);
+      return slots.map(slot => valueIn(values, slot));
+    },
+  };
 }

@@ -2,6 +2,7 @@ import { v4 as newId } from 'uuid';
 import type { Attachment } from '@shiftworth/records';
 import { Failure } from '../../i18n/Failure';
 import type { AttachmentFiles } from '../../services/media/attachmentFiles';
+import { undoSlot } from '../backup/undoSlots';
 import type { RecordStore } from '../core/recordStore';
 import { entrySlot } from './entrySlots';
 
@@ -26,7 +27,7 @@ export async function keepAttachment(
   };
 }
 
-/** Removes these attachments' files, except those that the entry on disk still holds. */
+/** Removes these attachments' files, except those that the entry on disk holds or that undoing a restore needs. */
 export async function removeUnusedFiles(
   store: RecordStore,
   files: AttachmentFiles,
@@ -36,7 +37,11 @@ export async function removeUnusedFiles(
   // As a change, the read waits for any save that is under way.
   const stored = await store.change(draft => draft.read(entrySlot(entryId)));
   const held = new Set(stored?.attachments.map(({ id }) => id));
-  const unused = attachments.filter(({ id }) => !held.has(id));
+  const undo = await store.read(undoSlot);
+  const unused = attachments.filter(
+    ({ id, localPath }) =>
+      !held.has(id) && !undo?.fileNames.includes(localPath),
+  );
   try {
     await Promise.all(unused.map(({ localPath }) => files.remove(localPath)));
   } catch (cause) {

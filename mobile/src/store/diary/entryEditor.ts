@@ -5,8 +5,10 @@ import {
   type DiaryEntry,
 } from '@shiftworth/records';
 import type { AttachmentFiles } from '../../services/media/attachmentFiles';
+import type { Draft } from '../core/draft';
 import type { RecordStore } from '../core/recordStore';
 import { removeUnusedFiles } from './attachmentActions';
+import { entrySlot } from './entrySlots';
 import { putEntry, removeEntry } from './storedEntries';
 
 interface EditorState {
@@ -57,7 +59,7 @@ export function createEntryEditor(
         await store.change(draft =>
           isBlankEntry(entry)
             ? removeEntry(draft, entry.id)
-            : putEntry(draft, entry),
+            : putEdited(draft, entry),
         );
       }
       state.setState({ saved: entry, error: undefined });
@@ -101,4 +103,13 @@ export function createEntryEditor(
       await tidyFiles();
     },
   };
+}
+
+/** A file may have been uploaded since the editor opened, which only the stored entry knows. */
+async function putEdited(draft: Draft, entry: DiaryEntry) {
+  const stored = await draft.read(entrySlot(entry.id));
+  const attachments = entry.attachments.map(
+    edited => stored?.attachments.find(({ id }) => id === edited.id) ?? edited,
+  );
+  await putEntry(draft, { ...entry, attachments });
 }

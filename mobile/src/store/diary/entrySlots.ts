@@ -23,5 +23,10 @@ export function entryIdsSlot(month: string): Slot<string[]> {
 
 /** An entry has a key to itself, so that typing writes nothing else. Null once deleted. */
 export function entrySlot(id: string): Slot<DiaryEntry | null> {
-  return { key: `diary/entries/${id}`, schema: storedEntrySchema, empty: null };
+  return {
+    key: `diary/entries/${id}`,
+    isBackedUp: true,
+    schema: storedEntrySchema,
+    empty: null,
+  };
 }

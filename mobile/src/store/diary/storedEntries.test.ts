@@ -34,5 +34,7 @@ test('an edit writes only its own entry', async () => {
   expect(Object.keys(storage.writes[3])).toEqual([
     'format',
     'diary/entries/2026-03-01',
+    'changeCount',
+    'changedAt',
   ]);
 });

@@ -35,6 +35,18 @@ export async function removeEntry(draft: Draft, id: string): Promise<void> {
   }
 }
 
+export async function replaceAllEntries(
+  draft: Draft,
+  entries: DiaryEntry[],
+): Promise<void> {
+  for (const { id } of await readAllEntries(draft)) {
+    await removeEntry(draft, id);
+  }
+  for (const entry of entries) {
+    await putEntry(draft, entry);
+  }
+}
+
 function storageMonthOf({ createdAt }: DiaryEntry): string {
   return localDateOf(createdAt, 'UTC').slice(0, 7);
 }

@@ -1,0 +1,34 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { BackupProgress } from '../../components/BackupProgress';
+import { FailureBanner } from '../../components/FailureBanner';
+import { useBackupStatus } from '../../hooks/useBackupStatus';
+import { Banner, Notice, Text } from '../../ui';
+import { useBackupHeadline } from './useBackupHeadline';
+
+export function BackupOverview() {
+  const { t } = useTranslation();
+  const { tone, title, lastBackup } = useBackupHeadline();
+  const { error, fileError, failedFiles } = useBackupStatus();
+  return (
+    <>
+      <Notice
+        tone={tone}
+        glyph={tone === 'info' ? CloudUpload : undefined}
+        title={title}
+        message={lastBackup}
+      />
+      <BackupProgress />
+      {failedFiles > 0 && (
+        <Banner
+          tone="warning"
+          message={t('backup.failedFiles', { count: failedFiles })}
+        />
+      )}
+      <FailureBanner error={error ?? fileError} />
+      <Text variant="caption" color="muted">
+        {t('backup.about')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { useBackupStatus } from '../../hooks/useBackupStatus';
+import { useCloudObstacle } from '../../hooks/useCloud';
+import { useMomentText } from '../../hooks/useMomentText';
+
+const TONE_OF = {
+  choose: 'warning',
+  paused: 'warning',
+  failed: 'danger',
+  filesFailed: 'warning',
+  none: 'info',
+  changed: 'info',
+  current: 'success',
+} as const;
+
+/** How backups stand, in a few words. */
+export function useBackupHeadline() {
+  const { t } = useTranslation();
+  const momentText = useMomentText();
+  const obstacle = useCloudObstacle();
+  const { conflict, isOtherAccount, error, failedFiles, lastAt, hasChanges } =
+    useBackupStatus();
+
+  function findState(): keyof typeof TONE_OF {
+    if (conflict || isOtherAccount) {
+      return 'choose';
+    }
+    if (error !== undefined) {
+      return 'failed';
+    }
+    if (lastAt === null) {
+      return 'none';
+    }
+    if (obstacle === 'signedOut' || obstacle === 'notPremium') {
+      return 'paused';
+    }
+    if (failedFiles > 0) {
+      return 'filesFailed';
+    }
+    return hasChanges ? 'changed' : 'current';
+  }
+
+  const state = findState();
+  const tone = TONE_OF[state];
+  return {
+    tone,
+    needsAttention: tone === 'warning' || tone === 'danger',
+    title: t(`backup.states.${state}`),
+    lastBackup:
+      lastAt === null
+        ? undefined
+        : t('backup.last', { moment: momentText(lastAt) }),
+  };
+}

@@ -1,0 +1,37 @@
+import { isApiError } from '@shiftworth/api';
+import type { MediaStore } from '../../services/cloud/mediaStore';
+import type { AttachmentFiles } from '../../services/media/attachmentFiles';
+import type { Draft } from '../core/draft';
+import type { RecordStore } from '../core/recordStore';
+import { readAllEntries } from '../diary/storedEntries';
+import { backupSlot, cloudFilesSlot } from './backupSlot';
+import { fetchFile, markAllFiles } from './cloudFiles';
+import { readSetAside } from './replaceRecords';
+import { attachmentsOf } from './snapshot';
+
+/** Brings every file onto the phone, with those that undoing a restore would need. */
+export async function downloadCloudOnlyFiles(
+  store: RecordStore,
+  files: AttachmentFiles,
+  mediaStore: MediaStore,
+): Promise<void> {
+  const entries = await readAllEntries(store.disk);
+  const { diaryEntries: setAside } = await readSetAside(store.disk);
+  for (const attachment of attachmentsOf([...entries, ...setAside])) {
+    try {
+      await fetchFile(files, mediaStore, attachment);
+    } catch (error) {
+      // A file that this account does not hold cannot be lost with it.
+      if (!isApiError(error, 'notFound')) {
+        throw error;
+      }
+    }
+  }
+}
+
+/** Leaves the records as if they had never been backed up. */
+export async function forgetCloudCopies(draft: Draft): Promise<void> {
+  draft.write(backupSlot, backupSlot.empty);
+  draft.write(cloudFilesSlot, []);
+  await markAllFiles(draft, { remoteKey: null, uploadState: 'pending' });
+}

@@ -1,0 +1,81 @@
+import { expect, test, type Page } from '@playwright/test';
+import { setTime, tap } from './steps';
+
+const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name }).click();
+
+async function signIn(page: Page) {
+  await tap(page, 'Sign in');
+  await page.getByLabel('E-mail', { exact: true }).fill('premium@example.com');
+  await page.getByLabel('Password', { exact: true }).fill('shiftworth');
+  await tap(page, 'Sign in');
+}
+
+async function addShift(page: Page, date: string) {
+  await tap(page, 'Add shift');
+  await tap(page, 'Date');
+  await page.locator('dialog input').fill(date);
+  await page.locator('dialog').getByText('Done').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Stock take');
+  await tap(page, 'Save');
+}
+
+test('check 9: three shifts and a photo return in a fresh browser profile', async ({
+  page,
+  browser,
+}) => {
+  test.slow();
+  await page.goto('/?menu=off');
+  await page.getByLabel('Job name').fill('Warehouse');
+  await page.getByLabel('Pay per hour').fill('20');
+  await tap(page, 'Get started');
+  await openTab(page, 'History');
+  for (const date of ['2026-03-02', '2026-03-03', '2026-03-04']) {
+    await addShift(page, date);
+  }
+
+  // Padded, so that it travels in several parts.
+  const photo = Buffer.concat([
+    await page.screenshot(),
+    Buffer.alloc(400_000, 'padding'),
+  ]);
+  await openTab(page, 'Settings');
+  await tap(page, 'Backup and restore');
+  await signIn(page);
+  await tap(page, 'Back up now');
+  await page.getByText('Everything is backed up').waitFor();
+  await tap(page, 'Back');
+  await openTab(page, 'Diary');
+  await tap(page, 'New entry');
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Photos');
+  await (
+    await chooser
+  ).setFiles({ name: 'rota.png', mimeType: 'image/png', buffer: photo });
+  await page.getByLabel('Photo 1 of 1').waitFor();
+  await tap(page, 'Done');
+  await openTab(page, 'Settings');
+  await tap(page, 'Backup and restore');
+  await tap(page, 'Back up now');
+  await page.getByText('Everything is backed up').waitFor();
+
+  const reinstalled = await (await browser.newContext()).newPage();
+  await reinstalled.goto('/?menu=off');
+  await tap(reinstalled, 'Restore a backup');
+  await signIn(reinstalled);
+  await reinstalled.getByText('Latest').click();
+  await tap(reinstalled, 'Restore my records');
+  await openTab(reinstalled, 'Diary');
+  const bytes = await reinstalled
+    .locator('img[src^="blob:"]')
+    .evaluate(
+      async ({ src }: HTMLImageElement) =>
+        new Uint8Array(await (await fetch(src)).arrayBuffer()),
+    );
+  expect(photo.equals(bytes)).toBe(true);
+
+  await setTime(reinstalled, '09:00');
+  await openTab(reinstalled, 'History');
+  await expect(reinstalled.getByText('Stock take')).toHaveCount(3);
+  await reinstalled.context().close();
+});
