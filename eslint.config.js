@@ -25,7 +25,8 @@ const upwards = names =>
   );
 const phoneCode = {
   regex: 'react-native|^@react-navigation/|(^|/)mobile(/|$)',
-  message: 'Packages import no React Native and nothing from the app.',
+  message:
+    'Packages and the backend import no React Native and nothing from the app.',
 };
 const views = ['App', 'screens', 'navigation', 'components'];
 
@@ -67,7 +68,7 @@ const hermesGaps = {
 };
 
 module.exports = [
-  { ignores: ['mobile/{android,ios,vendor}/'] },
+  { ignores: ['mobile/{android,ios,vendor}/', 'backend/dist/'] },
   ...reactNative,
   {
     files: ['**/*.js'],
@@ -109,5 +110,10 @@ module.exports = [
     ['mobile/src/services/**'],
     upwards([...views, 'hooks', 'store']),
   ),
-  forbidImports(['packages/**'], phoneCode),
+  forbidImports(['packages/**', 'backend/**'], phoneCode),
+  forbidImports(
+    ['backend/src/services/**'],
+    phoneCode,
+    folders(['routes', 'middleware'], 'Services know nothing of HTTP.'),
+  ),
 ];
