@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../mobile/src/App';
 import type { Services } from '../mobile/src/services';
+import { TEST_LOGINS_TEXT } from './cloud/testLogins';
 import { loadSampleData } from './loadSampleData';
 import { breakableStorage } from './menu/breakableStorage';
 import { DevMenu, type DevMenuRow } from './menu/DevMenu';
@@ -51,7 +52,7 @@ export function DevShell({ services, showMenu = true }: Props) {
   return (
     <View style={styles.shell}>
       <App key={launches} services={devServices} />
-      {showMenu && <DevMenu rows={rows} />}
+      {showMenu && <DevMenu rows={rows} note={TEST_LOGINS_TEXT} />}
     </View>
   );
 }

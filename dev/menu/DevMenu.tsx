@@ -13,7 +13,12 @@ export type DevMenuRow =
   | { label: string; onPress(): Promise<void> | void }
   | { label: string; onSwitch(on: boolean): void };
 
-export function DevMenu({ rows }: { rows: DevMenuRow[] }) {
+interface Props {
+  rows: DevMenuRow[];
+  note: string;
+}
+
+export function DevMenu({ rows, note }: Props) {
   const [open, setOpen] = useState(false);
   const [switches, setSwitches] = useState<Record<string, boolean>>({});
 
@@ -65,6 +70,9 @@ export function DevMenu({ rows }: { rows: DevMenuRow[] }) {
             </Pressable>
           ),
         )}
+        <Text selectable style={styles.note}>
+          {note}
+        </Text>
       </ScrollView>
     </View>
   );
@@ -95,5 +103,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 16,
   },
+  note: { padding: 16, fontSize: 14, color: '#d0d0d0' },
   label: { flex: 1, fontSize: 16, color: '#ffffff' },
 });

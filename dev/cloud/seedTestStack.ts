@@ -1,0 +1,4 @@
+import { seed } from './seed';
+import { testStack } from './stacks';
+
+seed(testStack);
