@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { BackupProgress } from '../../components/BackupProgress';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useBackupStatus } from '../../hooks/useBackupStatus';
+import { useCloudObstacle } from '../../hooks/useCloud';
 import { Banner, Notice, Text } from '../../ui';
 import { useBackupHeadline } from './useBackupHeadline';
 
 export function BackupOverview() {
   const { t } = useTranslation();
+  const obstacle = useCloudObstacle();
   const { tone, title, lastBackup } = useBackupHeadline();
   const { error, fileError, failedFiles } = useBackupStatus();
   return (
@@ -25,7 +27,7 @@ export function BackupOverview() {
           message={t('backup.failedFiles', { count: failedFiles })}
         />
       )}
-      <FailureBanner error={error ?? fileError} />
+      {!obstacle && <FailureBanner error={error ?? fileError} />}
       <Text variant="caption" color="muted">
         {t('backup.about')}
       </Text>

@@ -45,7 +45,7 @@ export function OnboardingScreen() {
         <Screen title={t('onboarding.title')} footer={footer}>
           <Text color="muted">{t('onboarding.intro')}</Text>
           <Button
-            look="soft"
+            look="plain"
             glyph={CloudDownload}
             label={t('onboarding.restore')}
             onPress={() => navigation.navigate('Restore')}

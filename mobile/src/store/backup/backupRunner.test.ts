@@ -140,6 +140,17 @@ describe('backing up', () => {
     expect(await phone.backUp()).toEqual({});
   });
 
+  test('a running backup is not doubled', async () => {
+    const account = anAccount();
+    const phone = await aPhone(account);
+    const intercept = jest.spyOn(account, 'intercept');
+    await Promise.all([phone.backUp(), phone.backUp()]);
+    expect(intercept.mock.calls.flatMap(([{ step }]) => step ?? [])).toEqual([
+      'part',
+      'commit',
+    ]);
+  });
+
   test('unchanged records do not push older backups out', async () => {
     const { account, phone } = await backedUp();
     await phone.backUp();

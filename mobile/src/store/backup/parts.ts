@@ -8,6 +8,8 @@ interface Part {
   /** A JSON list of `[collection, record]` pairs. */
   data: string;
   mediaKeys: string[];
+  /** Its share of all the records, from 0 to 1. */
+  share: number;
 }
 
 const rowsSchema = z.array(z.tuple([z.string(), z.unknown()]));
@@ -17,11 +19,18 @@ export function* partsOf(snapshot: Snapshot): Generator<Part> {
   let rows: string[] = [];
   let mediaKeys: string[] = [];
   let length = 0;
+  const total = Object.values(snapshot).flat().length;
+  const part = () => ({
+    data: `[${rows.join(',')}]`,
+    mediaKeys,
+    share: rows.length / total,
+  });
+
   for (const name of COLLECTION_NAMES) {
     for (const record of snapshot[name]) {
       const row = JSON.stringify([name, record]);
       if (length + row.length + '[]'.length > BACKUP_LIMITS.partCharacters) {
-        yield { data: `[${rows.join(',')}]`, mediaKeys };
+        yield part();
         [rows, mediaKeys, length] = [[], [], 0];
       }
       rows.push(row);
@@ -31,7 +40,7 @@ export function* partsOf(snapshot: Snapshot): Generator<Part> {
       }
     }
   }
-  yield { data: `[${rows.join(',')}]`, mediaKeys };
+  yield part();
 }
 
 /** Checks a part's records against their schemas, and adds them to the snapshot. */

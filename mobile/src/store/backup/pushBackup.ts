@@ -25,14 +25,16 @@ export async function pushBackup(
   store: RecordStore,
   files: AttachmentFiles,
   session: CloudSession,
-  onFileProgress: (share: number) => void,
+  onProgress: (share: number) => void,
 ): Promise<PushOutcome> {
   await store.change(draft => claimRecords(draft, session.userId));
   const { current, conflict, last } = await compareWithCloud(store, session);
   if (conflict) {
     return { conflict };
   }
-  const fileErrors = await uploadFiles(store, files, session, onFileProgress);
+  const fileErrors = await uploadFiles(store, files, session, share =>
+    onProgress(share / 2),
+  );
   const { snapshot, changeCount } = await takeSnapshot(store);
   // A copy of the current backup would only push an older one out.
   const isCurrent =
@@ -40,7 +42,9 @@ export async function pushBackup(
   const revision = isCurrent ? last.revision : newId();
   if (!isCurrent) {
     try {
-      await send(store, session, snapshot, revision, current);
+      await send(store, session, snapshot, revision, current, share =>
+        onProgress((1 + share) / 2),
+      );
     } catch (error) {
       const rival =
         isApiError(error, 'backupConflict') &&
@@ -109,15 +113,19 @@ async function send(
   snapshot: Snapshot,
   revision: string,
   baseRevision: string | null,
+  onProgress: (share: number) => void,
 ) {
   let parts = 0;
-  for (const part of partsOf(snapshot)) {
+  let sent = 0;
+  for (const { share, ...part } of partsOf(snapshot)) {
     await api('backupPush', {
       step: 'part',
       revision,
       index: parts++,
       ...part,
     });
+    sent += share;
+    onProgress(sent);
   }
   // Noted first, because the commit may succeed and its reply be lost.
   await changeAsOwner(store, userId, draft => acceptRevision(draft, revision));
