@@ -11,6 +11,7 @@ import { createRecordedReminders } from '../standIns/recordedReminders';
 import { createRecordedSplash } from '../standIns/recordedSplash';
 import { createScriptedBiometrics } from '../standIns/scriptedBiometrics';
 import { createStoredKeystore } from '../standIns/storedKeystore';
+import { createBrowserCloud } from './browserCloud';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { createBrowserDocuments } from './browserDocuments';
 import { createBrowserMedia } from './browserMedia';
@@ -31,5 +32,6 @@ export const browserServices: Services = {
   media: createBrowserMedia(),
   network: createDeviceNetwork(),
   billing: billingWithoutStore,
+  cloud: createBrowserCloud(),
   DateTimeDialog: BrowserDateTimeDialog,
 };

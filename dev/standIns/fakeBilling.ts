@@ -1,6 +1,8 @@
+import { v4 as newId } from 'uuid';
 import { DAY } from '@shiftworth/pay';
 import { NOT_PREMIUM, type Instant } from '@shiftworth/records';
 import type { Billing, Offering } from '../../mobile/src/services/billing';
+import { fakeReceipt } from './fakeReceipt';
 
 export interface FakeBilling extends Billing {
   fails: boolean;
@@ -28,9 +30,11 @@ export function createFakeBilling(now: () => Instant): FakeBilling {
   }
 
   function buy(offeringId: string) {
+    const expiresAt = now() + (offeringId === 'yearly' ? 365 : 30) * DAY;
     entitlement = {
       premium: true,
-      expiresAt: now() + (offeringId === 'yearly' ? 365 : 30) * DAY,
+      expiresAt,
+      receipt: fakeReceipt(newId(), expiresAt),
     };
     return entitlement;
   }

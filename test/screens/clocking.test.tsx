@@ -39,7 +39,7 @@ test('the money rises each second', async () => {
   expect(screen.getByLabelText('Earned this shift, £0.02')).toBeOnTheScreen();
 });
 
-test('check 10: a shift with a break and a note is logged with no network', async () => {
+test('a shift with a break ends with the right pay', async () => {
   const phone = await clockedIn();
   await phone.wait(3 * HOUR);
   await tap('Start break');

@@ -1,5 +1,6 @@
 import type { Job, Shift } from '@shiftworth/records';
 import { storeRecords } from '../../dev/storeRecords';
+import { accountSlot } from '../../mobile/src/store/account/accountSlot';
 import { buyPremium } from '../../mobile/src/store/premiumActions';
 import { aJob } from '../builders';
 import { createPhone, fill, tap } from '../support';
@@ -11,10 +12,21 @@ export async function setUpJob(rate = '20') {
   await tap('Get started');
 }
 
+export const LOGIN = { email: 'sam@example.com', password: 'night-shift-8' };
+
+/** Fills in the open sign-in screen. */
+export async function signIn({ email, password } = LOGIN) {
+  await fill('E-mail', email);
+  await fill('Password', password);
+  await tap('Sign in');
+}
+
 type Options = Parameters<typeof createPhone>[0] & {
   jobs?: Job[];
   shifts?: Shift[];
   premium?: boolean;
+  /** Signed in to a new account with `LOGIN`. */
+  signedIn?: boolean;
 };
 
 /** A phone that is past onboarding and holds these records. The app is not open yet. */
@@ -22,6 +34,7 @@ export async function phoneWith({
   jobs = [aJob()],
   shifts = [],
   premium = false,
+  signedIn = false,
   ...options
 }: Options = {}) {
   const phone = createPhone(options);
@@ -32,6 +45,15 @@ export async function phoneWith({
   });
   if (premium) {
     await buyPremium(store, phone.services.billing, 'monthly');
+  }
+  if (signedIn) {
+    const user = await phone.services.cloud.auth.createAccount(
+      LOGIN.email,
+      LOGIN.password,
+    );
+    await store.change(draft =>
+      draft.write(accountSlot, { ...user, expired: false }),
+    );
   }
   return phone;
 }

@@ -7,7 +7,7 @@ import {
 import { storePin } from '../../mobile/src/store/lock/storedPin';
 import { openRecordStore } from '../../mobile/src/store/openRecordStore';
 import { fill, settle, tap, type Phone } from '../support';
-import { launchWith, phoneWith } from './journeys';
+import { launchWith, LOGIN, phoneWith } from './journeys';
 
 const PIN = '2580';
 const today = () => screen.queryByLabelText('Clock in');
@@ -23,8 +23,8 @@ async function guessWrong(times: number) {
   for (let guess = 0; guess < times; guess++) await enter('0000');
 }
 
-async function launchLocked(biometricAnswer?) {
-  const phone = await phoneWith();
+async function launchLocked(biometricAnswer?, options?) {
+  const phone = await phoneWith(options);
   const { services } = phone;
   const store = await openRecordStore(services.storage, services.clock);
   await turnLockOn(store, services, PIN);
@@ -264,5 +264,32 @@ describe('biometrics', () => {
     expectText(message);
     await enter(PIN);
     expect(today()).toBeOnTheScreen();
+  });
+});
+
+describe('a forgotten PIN with a linked account', () => {
+  async function forgetPin() {
+    const phone = await launchLocked(undefined, { signedIn: true });
+    await tap('Forgot PIN');
+    await fill('Password', LOGIN.password);
+    return phone;
+  }
+
+  test('is replaced after a fresh sign-in, with the data kept', async () => {
+    const phone = await forgetPin();
+    await tap('Sign in');
+    await enter('1357');
+    await tap('Continue');
+    await enter('1357');
+    await phone.relaunch();
+    await enter('1357');
+    expectText('Warehouse');
+  });
+
+  test('is not reset by a new account at the same address', async () => {
+    const phone = await forgetPin();
+    phone.server.users.set(LOGIN.email, { ...LOGIN, userId: 'stranger' });
+    await tap('Sign in');
+    expectText('That is not the account this phone is linked to.');
   });
 });

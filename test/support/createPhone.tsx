@@ -1,5 +1,10 @@
 import { renderAsync, screen } from '@testing-library/react-native';
 import { britishLocale } from '../../dev/standIns/britishLocale';
+import { createMemoryCloud } from '../../dev/standIns/cloud/memoryCloud';
+import {
+  createMemoryServer,
+  type MemoryServer,
+} from '../../dev/standIns/cloud/memoryServer';
 import { createFakeBilling } from '../../dev/standIns/fakeBilling';
 import { createMemoryDocuments } from '../../dev/standIns/memoryDocuments';
 import { createMemoryMedia } from '../../dev/standIns/memoryMedia';
@@ -23,6 +28,8 @@ interface Options {
   now?: string;
   zone?: string;
   locale?: Partial<DeviceLocale>;
+  /** Another phone's server, for a reinstall or a second phone. */
+  server?: MemoryServer;
 }
 
 const TICK_MS = 1000;
@@ -33,6 +40,7 @@ export function createPhone({
   now = '2026-03-16T09:00:00+00:00',
   zone = 'Europe/London',
   locale,
+  server: sharedServer,
 }: Options = {}) {
   const time = { now: Date.parse(now), zone, uptime: 0 };
   // Faking these two would stall React's `act`.
@@ -42,6 +50,8 @@ export function createPhone({
   });
   const setAppState = controlAppState();
 
+  const network = createSwitchableNetwork();
+  const server = sharedServer ?? createMemoryServer(() => time.now);
   const services = {
     storage: createMemoryStorage(),
     clock: { now: () => time.now, zone: () => time.zone },
@@ -55,8 +65,9 @@ export function createPhone({
     uptime: () => time.uptime,
     documents: createMemoryDocuments(),
     media: createMemoryMedia(),
-    network: createSwitchableNetwork(),
+    network,
     billing: createFakeBilling(() => time.now),
+    cloud: createMemoryCloud(server, network),
     DateTimeDialog: TypedDateTimeDialog,
   } satisfies Services;
 
@@ -69,6 +80,7 @@ export function createPhone({
 
   return {
     services,
+    server,
     launch,
     /** Kills the app and opens it again on the same storage. */
     async relaunch() {

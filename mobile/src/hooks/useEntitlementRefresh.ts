@@ -1,25 +1,27 @@
 import { useEffect } from 'react';
-import { NOT_PREMIUM } from '@shiftworth/records';
 import { useServices } from '../providers/ServicesProvider';
 import { useRecordStore } from '../providers/StoreProvider';
-import { cacheEntitlement } from '../store/premiumActions';
+import { syncEntitlement } from '../store/account/syncEntitlement';
+import { premiumUntilSlot } from '../store/slots';
 import { useAppState } from './useAppState';
 import { useAttempt } from './useAttempt';
+import { useCloudSession } from './useCloud';
 import { useIsOnline } from './useIsOnline';
+import { useSlot } from './useSlot';
 
-/** Picks up renewals whenever the app comes to the front or back online. */
+/** Syncs premium when the app comes to the front or back online, and after a sign-in or a purchase. */
 export function useEntitlementRefresh(): void {
   const { billing } = useServices();
   const store = useRecordStore();
   const attempt = useAttempt();
+  const session = useCloudSession();
+  const premiumUntil = useSlot(premiumUntilSlot);
   const isOnline = useIsOnline();
   const isActive = useAppState() === 'active';
 
   useEffect(() => {
     if (isOnline && isActive) {
-      // A store that does not answer is what the cache and its grace are for.
-      const answer = billing.getEntitlement().catch(() => NOT_PREMIUM);
-      attempt(async () => cacheEntitlement(store, await answer));
+      attempt(() => syncEntitlement(store, billing, session?.api));
     }
-  }, [isOnline, isActive, billing, store, attempt]);
+  }, [isOnline, isActive, session, premiumUntil, billing, store, attempt]);
 }

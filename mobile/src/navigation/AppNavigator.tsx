@@ -1,6 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSlot } from '../hooks/useSlot';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { CommunityScreen } from '../screens/community/CommunityScreen';
+import { DeleteAccountScreen } from '../screens/deleteAccount/DeleteAccountScreen';
 import { DiaryEditorScreen } from '../screens/diaryEditor/DiaryEditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
@@ -10,7 +13,9 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PdfPreviewScreen } from '../screens/pdfPreview/PdfPreviewScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { ShiftEditorScreen } from '../screens/shiftEditor/ShiftEditorScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SimulatorScreen } from '../screens/simulator/SimulatorScreen';
 import { settingsSlot } from '../store/slots';
 import { useColors } from '../ui';
@@ -37,15 +42,26 @@ export function AppNavigator() {
             <Stack.Screen name="JobEditor" component={JobEditorScreen} />
             <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Simulator" component={SimulatorScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
             <Stack.Screen name="DiaryEditor" component={DiaryEditorScreen} />
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountScreen}
+            />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Community" component={CommunityScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
+        {/* Onboarding can reach these too. The key closes them once it is done. */}
+        <Stack.Group navigationKey={String(isSetUp)}>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

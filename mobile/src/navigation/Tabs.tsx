@@ -9,6 +9,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
+import { useSignInPrompt } from '../hooks/useSignInPrompt';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -35,6 +36,7 @@ function tab(title: string, glyph: Glyph): BottomTabNavigationOptions {
 
 export function Tabs() {
   const { t } = useTranslation();
+  useSignInPrompt();
   return (
     <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen

@@ -27,6 +27,11 @@ export type AppRoutes = {
   Privacy: undefined;
   /** After a purchase it gives way to `next`, or else goes back. */
   Paywall: { next?: PremiumDestination };
+  SignIn: undefined;
+  DeleteAccount: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Community: undefined;
   Simulator: undefined;
   Export: { range?: DateRange; filter?: ShiftFilter };
   PdfPreview: { uri: string };

@@ -1,3 +1,4 @@
+import { useCommunityUpload } from '../hooks/useCommunityUpload';
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
 import { useOpenShiftReminder } from '../hooks/useOpenShiftReminder';
 
@@ -5,5 +6,6 @@ import { useOpenShiftReminder } from '../hooks/useOpenShiftReminder';
 export function BackgroundWork() {
   useOpenShiftReminder();
   useEntitlementRefresh();
+  useCommunityUpload();
   return null;
 }

@@ -3,6 +3,7 @@ import { deviceAppSwitcher } from './appSwitcher';
 import { billingWithoutStore } from './billing';
 import { deviceBiometrics } from './biometrics';
 import { deviceClock } from './clock';
+import { createDeviceCloud } from './cloud/createDeviceCloud';
 import { DateTimeDialog } from './DateTimeDialog';
 import { createDeviceDocuments } from './documents';
 import { deviceHaptics } from './haptics';
@@ -31,6 +32,7 @@ export function createDeviceServices(): Services {
     media: createDeviceMedia(),
     network: createDeviceNetwork(),
     billing: billingWithoutStore,
+    cloud: createDeviceCloud(),
     DateTimeDialog,
   };
 }

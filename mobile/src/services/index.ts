@@ -3,6 +3,7 @@ import type { AppSwitcher } from './appSwitcher';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
+import type { Cloud } from './cloud';
 import type { DateTimeDialogProps } from './DateTimeDialog';
 import type { Documents } from './documents';
 import type { Haptics } from './haptics';
@@ -31,6 +32,8 @@ export interface Services {
   media: Media;
   network: Network;
   billing: Billing;
+  /** Null while no Firebase project is set up. */
+  cloud: Cloud | null;
   /** Open for as long as it is mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
 }

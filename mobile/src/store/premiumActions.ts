@@ -1,4 +1,8 @@
-import { isPremiumAt, type Entitlement } from '@shiftworth/records';
+import {
+  isPremiumAt,
+  NOT_PREMIUM,
+  type Entitlement,
+} from '@shiftworth/records';
 import { Failure } from '../i18n/Failure';
 import type { Billing } from '../services/billing';
 import type { RecordStore } from './core/recordStore';
@@ -22,6 +26,11 @@ export function cacheEntitlement(
       draft.write(premiumUntilSlot, expiresAt);
     }
   });
+}
+
+/** A store that does not answer counts as empty, which is what the cache and its grace are for. */
+export function storeEntitlement(billing: Billing): Promise<Entitlement> {
+  return billing.getEntitlement().catch(() => NOT_PREMIUM);
 }
 
 export async function buyPremium(

@@ -3,6 +3,8 @@ import type { Instant } from './fields';
 export interface Entitlement {
   premium: boolean;
   expiresAt: Instant | null;
+  /** The store's proof of the purchase, for the server to verify. */
+  receipt?: string;
 }
 
 export const NOT_PREMIUM: Entitlement = { premium: false, expiresAt: null };

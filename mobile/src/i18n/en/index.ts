@@ -1,3 +1,6 @@
+import account from './account.json';
+import backup from './backup.json';
+import community from './community.json';
 import device from './device.json';
 import diary from './diary.json';
 import editor from './editor.json';
@@ -20,6 +23,9 @@ import units from './units.json';
 import validation from './validation.json';
 
 export const en = {
+  account,
+  backup,
+  community,
   device,
   diary,
   editor,

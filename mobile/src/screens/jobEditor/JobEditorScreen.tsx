@@ -1,13 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import { FailureBanner } from '../../components/FailureBanner';
 import { JobFormPages } from '../../components/jobForm/JobFormPages';
 import { JobNameField } from '../../components/jobForm/JobNameField';
 import { JobPayFields } from '../../components/jobForm/JobPayFields';
 import { RuleRows } from '../../components/jobForm/RuleRows';
 import { RULE_GROUPS } from '../../components/jobForm/ruleGroups';
+import { TaskButton } from '../../components/TaskButton';
 import type { AppRoutes } from '../../navigation/routes';
-import { Button, Screen, Section } from '../../ui';
+import { Screen, Section } from '../../ui';
 import { ColorField } from './ColorField';
 import { ExtraRates } from './ExtraRates';
 import { FromWhenSheet } from './FromWhenSheet';
@@ -26,10 +26,7 @@ export function JobEditorScreen({
   const group = onlyRules && RULE_GROUPS[onlyRules];
 
   const footer = (
-    <>
-      <FailureBanner error={saving.error} />
-      <Button label={t('ui.save')} busy={saving.busy} onPress={editor.submit} />
-    </>
+    <TaskButton task={saving} label={t('ui.save')} onPress={editor.submit} />
   );
 
   return (

@@ -1,57 +1,59 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FailureBanner } from '../../components/FailureBanner';
-import { useTask } from '../../hooks/useTask';
+import { SignInPages } from '../../components/signIn/SignInPages';
+import { useSlot } from '../../hooks/useSlot';
 import { useServices } from '../../providers/ServicesProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
-import { wipeLocalData } from '../../store/lock/wipeLocalData';
-import { Button, Notice, Screen, TextField } from '../../ui';
-import { useRelaunch } from '../launch/RelaunchProvider';
+import { confirmLinkedAccount } from '../../store/account/accountActions';
+import { accountSlot } from '../../store/account/accountSlot';
+import { turnLockOn } from '../../store/lock/lockActions';
+import { Button, Text } from '../../ui';
+import { NewPinPage } from '../lockSettings/NewPinPage';
+import { ErasePage } from './ErasePage';
 
-export function ForgotPinPage({ onBack }: { onBack(): void }) {
+/** A fresh sign-in to the linked account allows a new PIN. Without one, the only way in is to erase. */
+export function ForgotPinPage({
+  onBack,
+  onReset,
+}: {
+  onBack(): void;
+  onReset(): void;
+}) {
   const { t } = useTranslation();
-  const store = useRecordStore();
   const services = useServices();
-  const relaunch = useRelaunch();
-  const task = useTask();
-  const [typed, setTyped] = useState('');
-  const word = t('lock.forgot.word');
+  const store = useRecordStore();
+  const account = useSlot(accountSlot);
+  const [step, setStep] = useState<'signIn' | 'newPin' | 'erase'>('signIn');
+  const { cloud } = services;
 
-  async function erase() {
-    await wipeLocalData(store, services);
-    relaunch();
+  if (!cloud || !account || step === 'erase') {
+    return <ErasePage onBack={onBack} />;
   }
-
+  if (step === 'newPin') {
+    return (
+      <NewPinPage
+        title={t('lock.forgot.title')}
+        onBack={onBack}
+        onChosen={pin => turnLockOn(store, services, pin).then(onReset)}
+      />
+    );
+  }
   return (
-    <Screen
+    <SignInPages
+      auth={cloud.auth}
       title={t('lock.forgot.title')}
+      intro={<Text color="muted">{t('lock.forgot.signIn')}</Text>}
+      fixedEmail={account.email}
       onBack={onBack}
-      footer={
-        <>
-          <FailureBanner error={task.error} />
-          <Button
-            look="danger"
-            label={t('lock.forgot.erase')}
-            disabled={typed.trim().toUpperCase() !== word}
-            busy={task.busy}
-            onPress={() => task.run(erase)}
-          />
-        </>
+      onSignedIn={user =>
+        confirmLinkedAccount(store, cloud, user).then(() => setStep('newPin'))
       }
     >
-      <Notice
-        tone="danger"
-        title={t('lock.forgot.heading')}
-        message={t('lock.forgot.message')}
+      <Button
+        look="plain"
+        label={t('lock.forgot.cannotSignIn')}
+        onPress={() => setStep('erase')}
       />
-      <TextField
-        label={t('lock.forgot.confirm', { word })}
-        value={typed}
-        onChange={setTyped}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-    </Screen>
+    </SignInPages>
   );
 }

@@ -20,7 +20,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }) {
   }, []);
 
   if (hasForgotten) {
-    return <ForgotPinPage onBack={showKeypad} />;
+    return <ForgotPinPage onBack={showKeypad} onReset={onUnlock} />;
   }
   return (
     <Screen

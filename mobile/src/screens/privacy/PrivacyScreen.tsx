@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { APP_VERSION } from '../../config/appVersion';
 import { Card, Column, Screen, Text } from '../../ui';
 
-const TOPICS = ['onPhone', 'noTracking', 'erasing'] as const;
+const TOPICS = [
+  'onPhone',
+  'noTracking',
+  'backup',
+  'community',
+  'erasing',
+] as const;
 
 export function PrivacyScreen() {
   const { t } = useTranslation();

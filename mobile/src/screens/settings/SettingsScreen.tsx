@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui';
+import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
 import { PremiumSection } from './PremiumSection';
 import { PrivacySection } from './PrivacySection';
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       <RegionSection />
       <PrivacySection />
       <PremiumSection />
+      <AccountSection />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ export function wipeLocalData(store: RecordStore, services: Services) {
       await services.reminders.replaceAll([]);
       await services.media.files.removeAll();
       await services.documents.clear();
+      await services.cloud?.auth.signOut();
       // This lifts the lock, so anything private has to go before it.
       await services.storage.clear();
       await forgetLockSecrets(services);
