@@ -8,7 +8,8 @@ import {
   type LocalDate,
 } from './fields';
 import { jobSchema, rateAmountOn, type Job, type Rate } from './job';
-import { payRulesSchema } from './payRules';
+import { payrollSchema } from './payroll';
+import { paysDoubleTime, payRulesSchema, type PayRules } from './payRules';
 
 export const formRulesSchema = payRulesSchema.omit({ fixedAmount: true });
 
@@ -20,6 +21,11 @@ const extraRateSchema = z.object({
 
 export type RateForm = z.infer<typeof extraRateSchema>;
 
+/** Zod would otherwise skip the check for as long as any field, such as the rate, is empty. */
+function beside(field: keyof PayRules, error: string) {
+  return { path: [field], error, when: () => true };
+}
+
 /** A job as the user fills it in: one set of terms, without their history. */
 export const jobFormSchema = formRulesSchema
   .extend({
@@ -28,11 +34,27 @@ export const jobFormSchema = formRulesSchema
     /** The base rate, or the salary of a fixed job. */
     amount: amountSchema,
     extraRates: z.array(extraRateSchema),
+    ...payrollSchema.shape,
   })
-  .refine(form => form.nightStart !== form.nightEnd, {
-    path: ['nightEnd'],
-    error: 'emptyWindow',
-  });
+  .refine(
+    form => form.nightStart !== form.nightEnd,
+    beside('nightEnd', 'emptyWindow'),
+  )
+  .refine(
+    ({ dailyOtThresholdMin: daily, doubleTimeThresholdMin: double }) =>
+      double === null || (daily !== null && double > daily),
+    beside('doubleTimeThresholdMin', 'doubleTimeTooEarly'),
+  )
+  .refine(
+    form =>
+      !(paysDoubleTime(form) && form.doubleTimeMultiplier < form.otMultiplier),
+    beside('doubleTimeMultiplier', 'doubleTimeTooLow'),
+  )
+  .refine(
+    ({ weeklyOtThresholdMin: weekly, overtimePeriod }) =>
+      weekly === null || weekly <= (overtimePeriod?.days || 7) * 24 * 60,
+    beside('weeklyOtThresholdMin', 'weeklyThresholdRange'),
+  );
 
 export type JobForm = z.infer<typeof jobFormSchema>;
 
@@ -45,7 +67,8 @@ export function jobFromForm(
   newId: () => string,
   now: Instant,
 ): Job {
-  const { name, color, amount, extraRates, ...rules } = form;
+  const { name, color, amount, extraRates } = form;
+  const rules = formRulesSchema.parse(form);
   const isFixed = rules.rateType === 'fixed';
   const rateId = newId();
   return {
@@ -58,6 +81,7 @@ export function jobFromForm(
       ...extraRates,
     ].map(rateFromForm),
     rules: [{ ...rules, from: null, fixedAmount: isFixed ? amount : null }],
+    ...payrollSchema.parse(form),
     archived: false,
     createdAt: now,
   };
@@ -72,6 +96,7 @@ export function formFromJob(job: Job, date: LocalDate): JobForm {
       : rateAmountOn(job, job.defaultRateId, date);
   return {
     ...formRulesSchema.parse(rules),
+    ...payrollSchema.parse(job),
     name: job.name,
     color: job.color,
     amount,

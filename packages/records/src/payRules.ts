@@ -2,9 +2,11 @@ import { z } from 'zod';
 import {
   amountSchema,
   clockTimeSchema,
+  localDateSchema,
   multiplierSchema,
   weekdaySchema,
 } from './fields';
+import { payPremiumSchema } from './payPremium';
 
 export const RATE_TYPES = ['hourly', 'shift', 'fixed'] as const;
 export type RateType = (typeof RATE_TYPES)[number];
@@ -18,6 +20,29 @@ function thresholdSchema(maxHours: number, error: string) {
     .max(maxHours * 60, error);
 }
 
+export const ROUNDING_STEPS = [5, 6, 10, 15] as const;
+
+const LONGEST_OVERTIME_PERIOD_DAYS = 28;
+
+const overtimePeriodSchema = z.object({
+  days: z
+    .int('periodDaysRange')
+    .min(7, 'periodDaysRange')
+    .max(LONGEST_OVERTIME_PERIOD_DAYS, 'periodDaysRange'),
+  /** The first day of any one period. */
+  start: localDateSchema,
+});
+
+const autoBreakSchema = z
+  .object({
+    lengthMin: thresholdSchema(24, 'autoBreakLength'),
+    afterMin: thresholdSchema(24, 'dailyThresholdRange'),
+  })
+  .refine(({ lengthMin, afterMin }) => lengthMin < afterMin, {
+    path: ['lengthMin'],
+    error: 'autoBreakLength',
+  });
+
 export const payRulesSchema = z.object({
   rateType: z.enum(RATE_TYPES),
   /** The salary of a fixed job. Other rate types are paid by the job's rates. */
@@ -27,17 +52,42 @@ export const payRulesSchema = z.object({
   weekStartsOn: weekdaySchema,
   /** A threshold of null is off. */
   dailyOtThresholdMin: thresholdSchema(24, 'dailyThresholdRange').nullable(),
-  weeklyOtThresholdMin: thresholdSchema(168, 'weeklyThresholdRange').nullable(),
+  weeklyOtThresholdMin: thresholdSchema(
+    24 * LONGEST_OVERTIME_PERIOD_DAYS,
+    'weeklyThresholdRange',
+  ).nullable(),
   otMultiplier: multiplierSchema,
+  /** A second daily threshold. Double time counts within overtime. */
+  doubleTimeThresholdMin: thresholdSchema(24, 'dailyThresholdRange').nullable(),
+  doubleTimeMultiplier: multiplierSchema,
+  /** When all seven days of a week are worked, the last is overtime for 8 h, then double time. */
+  seventhDay: z.boolean(),
+  /** Takes the week's place for the weekly threshold. */
+  overtimePeriod: overtimePeriodSchema.nullable(),
+  overtimeBase: z.enum(['own', 'average']),
   nightStart: clockTimeSchema,
   nightEnd: clockTimeSchema,
   /** At 1, night time is still reported but earns nothing extra. */
   nightMultiplier: multiplierSchema,
   onCallHourly: amountSchema.nullable(),
   shift24Amount: amountSchema.nullable(),
+  premiums: z.array(payPremiumSchema),
+  /** Where premiums meet, night among them. */
+  premiumStacking: z.enum(['add', 'highest']),
+  autoBreak: autoBreakSchema.nullable(),
+  roundToMin: z.literal(ROUNDING_STEPS).nullable(),
+  clockChange: z.enum(['real', 'wall']),
+  /** Per mile or kilometre, whichever the worker counts in. */
+  mileageRate: amountSchema.nullable(),
 });
 
 export type PayRules = z.infer<typeof payRulesSchema>;
+
+export function paysDoubleTime(
+  rules: Pick<PayRules, 'doubleTimeThresholdMin' | 'seventhDay'>,
+): boolean {
+  return rules.doubleTimeThresholdMin !== null || rules.seventhDay;
+}
 
 export const DEFAULT_PAY_RULES: PayRules = {
   rateType: 'hourly',
@@ -47,9 +97,20 @@ export const DEFAULT_PAY_RULES: PayRules = {
   dailyOtThresholdMin: 480,
   weeklyOtThresholdMin: 2400,
   otMultiplier: 1.5,
+  doubleTimeThresholdMin: null,
+  doubleTimeMultiplier: 2,
+  seventhDay: false,
+  overtimePeriod: null,
+  overtimeBase: 'own',
   nightStart: '22:00',
   nightEnd: '06:00',
   nightMultiplier: 1.25,
   onCallHourly: null,
   shift24Amount: null,
+  premiums: [],
+  premiumStacking: 'add',
+  autoBreak: null,
+  roundToMin: null,
+  clockChange: 'real',
+  mileageRate: null,
 };

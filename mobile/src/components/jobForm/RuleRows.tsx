@@ -5,17 +5,12 @@ import { jobFormSchema, type JobForm } from '@shiftworth/records';
 import { useFormat } from '../../providers/FormatProvider';
 import { ListCard, ListRow } from '../../ui';
 import {
-  RULE_GROUP_NAMES,
   RULE_GROUPS,
   type JobFormRoutes,
   type RuleGroupName,
 } from './ruleGroups';
 
-export function RuleRows({
-  groups = RULE_GROUP_NAMES,
-}: {
-  groups?: RuleGroupName[];
-}) {
+export function RuleRows({ groups }: { groups: RuleGroupName[] }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation<NavigationProp<JobFormRoutes>>();

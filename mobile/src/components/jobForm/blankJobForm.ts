@@ -1,4 +1,9 @@
-import { DEFAULT_PAY_RULES, type Job, type JobForm } from '@shiftworth/records';
+import {
+  DEFAULT_PAY_RULES,
+  DEFAULT_PAYROLL,
+  type Job,
+  type JobForm,
+} from '@shiftworth/records';
 import { jobColors } from '@shiftworth/theme';
 
 /** A new job, in a colour that the other jobs do not have. */
@@ -11,6 +16,7 @@ export function blankJobForm(
   );
   return {
     ...DEFAULT_PAY_RULES,
+    ...DEFAULT_PAYROLL,
     weekStartsOn,
     name: '',
     color: unused ?? jobColors.blue,

@@ -50,7 +50,19 @@ export function JobEditorScreen({
           <JobPayFields />
           <ExtraRates />
           <Section title={t('job.rules')}>
-            <RuleRows />
+            <RuleRows
+              groups={[
+                'overtime',
+                'night',
+                'premiums',
+                'duty',
+                'time',
+                'mileage',
+              ]}
+            />
+          </Section>
+          <Section title={t('job.payslip')}>
+            <RuleRows groups={['payPeriod', 'deductions']} />
           </Section>
           {job && <PayChanges job={job} onRemoved={editor.startOver} />}
           {job && <RetireButtons job={job} onDeleted={editor.leave} />}

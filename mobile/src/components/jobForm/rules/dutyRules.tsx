@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../providers/FormatProvider';
 import { NumberField, Text } from '../../../ui';
 import { useJobField } from '../useJobField';
-import type { RuleGroup } from './ruleGroup';
+import { summaryOf, type RuleGroup } from './ruleGroup';
 
 export const dutyRules: RuleGroup = {
   titleKey: 'job.duty.title',
@@ -16,8 +16,8 @@ export const dutyRules: RuleGroup = {
         t('job.duty.onCallSummary', { amount: format.rate(onCallHourly) }),
       shift24Amount !== null &&
         t('job.duty.shift24Summary', { amount: format.rate(shift24Amount) }),
-    ].filter(Boolean);
-    return parts.length > 0 ? parts.join(' · ') : t('job.duty.asNormal');
+    ];
+    return summaryOf(parts, t('job.duty.asNormal'));
   },
 };
 

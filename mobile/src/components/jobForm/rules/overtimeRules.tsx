@@ -1,10 +1,12 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_PAY_RULES, WEEKDAYS } from '@shiftworth/records';
-import { useFormat } from '../../../providers/FormatProvider';
-import { Card, NumberField, SelectField, SwitchRow, Text } from '../../../ui';
+import { payRulesSchema } from '@shiftworth/records';
+import { Card, NumberField, Section, SegmentsField } from '../../../ui';
 import { useJobField } from '../useJobField';
-import type { RuleGroup } from './ruleGroup';
+import { DoubleTimeFields } from './overtime/DoubleTimeFields';
+import { PresetChoices } from './overtime/PresetChoices';
+import { ThresholdFields } from './overtime/ThresholdFields';
+import { summaryOf, type RuleGroup } from './ruleGroup';
 
 export const overtimeRules: RuleGroup = {
   titleKey: 'job.overtime.title',
@@ -13,88 +15,79 @@ export const overtimeRules: RuleGroup = {
     'dailyOtThresholdMin',
     'weeklyOtThresholdMin',
     'weekStartsOn',
+    'overtimePeriod',
     'otMultiplier',
+    'overtimeBase',
+    'doubleTimeThresholdMin',
+    'seventhDay',
+    'doubleTimeMultiplier',
   ],
   Fields: OvertimeFields,
-  summarise(
-    { dailyOtThresholdMin: daily, weeklyOtThresholdMin: weekly, otMultiplier },
-    t,
-    format,
-  ) {
+  summarise(form, t, format) {
+    const {
+      dailyOtThresholdMin: daily,
+      weeklyOtThresholdMin: weekly,
+      doubleTimeThresholdMin: double,
+      overtimePeriod: period,
+    } = form;
     const limits = [
       daily !== null &&
         t('job.overtime.aDay', { time: format.duration(daily) }),
       weekly !== null &&
-        t('job.overtime.aWeek', { time: format.duration(weekly) }),
+        t(period ? 'job.overtime.aPeriod' : 'job.overtime.aWeek', {
+          time: format.duration(weekly),
+          days: period?.days,
+        }),
     ].filter(Boolean);
-    return limits.length === 0
-      ? t('ui.off')
-      : t('job.overtime.summary', {
+    const hasLimit = limits.length > 0;
+    const parts = [
+      hasLimit &&
+        t('job.overtime.summary', {
           limits: limits.join(t('job.overtime.or')),
-          multiplier: format.number(otMultiplier),
-        });
+          multiplier: format.number(form.otMultiplier),
+        }),
+      double !== null &&
+        t('job.overtime.doubleSummary', {
+          time: format.duration(double),
+          multiplier: format.number(form.doubleTimeMultiplier),
+        }),
+      form.seventhDay && t('job.overtime.seventhDay'),
+      hasLimit &&
+        form.overtimeBase === 'average' &&
+        t('job.overtime.bases.average.name'),
+    ];
+    return summaryOf(parts, t('ui.off'));
   },
 };
 
 function OvertimeFields() {
   const { t } = useTranslation();
-  const format = useFormat();
-  const daily = useJobField('dailyOtThresholdMin');
-  const weekly = useJobField('weeklyOtThresholdMin');
-  const weekStart = useJobField('weekStartsOn');
   const multiplier = useJobField('otMultiplier');
-  const inHours = { scale: 60, unit: t('units.hourUnit') };
+  const base = useJobField('overtimeBase');
   return (
     <>
-      <Card>
-        <SwitchRow
-          title={t('job.overtime.daily')}
-          value={daily.value !== null}
-          onChange={on =>
-            daily.onChange(on ? DEFAULT_PAY_RULES.dailyOtThresholdMin : null)
-          }
-        />
-        {daily.value !== null && (
+      <PresetChoices />
+      <ThresholdFields />
+      <Section title={t('job.overtime.paysTitle')}>
+        <Card>
           <NumberField
-            {...daily}
-            {...inHours}
-            label={t('job.overtime.dailyAfter')}
+            {...multiplier}
+            label={t('job.overtime.multiplier')}
+            hint={t('job.overtime.multiplierHint')}
+            unit={t('units.timesUnit')}
           />
-        )}
-        <SwitchRow
-          title={t('job.overtime.weekly')}
-          value={weekly.value !== null}
-          onChange={on =>
-            weekly.onChange(on ? DEFAULT_PAY_RULES.weeklyOtThresholdMin : null)
-          }
-        />
-        {weekly.value !== null && (
-          <NumberField
-            {...weekly}
-            {...inHours}
-            label={t('job.overtime.weeklyAfter')}
+          <SegmentsField
+            {...base}
+            label={t('job.overtime.base')}
+            hint={t(`job.overtime.bases.${base.value}.detail`)}
+            options={payRulesSchema.shape.overtimeBase.options.map(value => ({
+              value,
+              label: t(`job.overtime.bases.${value}.name`),
+            }))}
           />
-        )}
-        {daily.value !== null && weekly.value !== null && (
-          <Text variant="caption" color="muted">
-            {t('job.overtime.explanation')}
-          </Text>
-        )}
-      </Card>
-      <NumberField
-        {...multiplier}
-        label={t('job.overtime.multiplier')}
-        hint={t('job.overtime.multiplierHint')}
-        unit={t('units.timesUnit')}
-      />
-      <SelectField
-        {...weekStart}
-        label={t('job.overtime.weekStart')}
-        options={WEEKDAYS.map(value => ({
-          value,
-          label: format.weekday(value),
-        }))}
-      />
+        </Card>
+      </Section>
+      <DoubleTimeFields />
     </>
   );
 }

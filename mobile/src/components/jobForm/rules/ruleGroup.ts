@@ -14,3 +14,11 @@ export interface RuleGroup {
   /** Without it, the group applies to every job. */
   appliesTo?(form: JobForm): boolean;
 }
+
+/** The parts that apply, on one line. */
+export function summaryOf(
+  parts: (string | false)[],
+  whenEmpty: string,
+): string {
+  return parts.filter(Boolean).join(' · ') || whenEmpty;
+}
