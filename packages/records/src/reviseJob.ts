@@ -2,6 +2,7 @@ import { revise } from './dated';
 import type { LocalDate } from './fields';
 import type { Job, Rate } from './job';
 import { formRulesSchema, rateFromForm, type JobForm } from './jobForm';
+import { payrollSchema } from './payroll';
 import type { PayRules } from './payRules';
 
 /** Whether an edit can change what an existing shift pays, so that it needs a date. */
@@ -40,6 +41,7 @@ export function reviseJob(
   );
   return {
     ...job,
+    ...payrollSchema.parse(after),
     name: after.name,
     color: after.color,
     rules: change ? revise(job.rules, change, from) : job.rules,

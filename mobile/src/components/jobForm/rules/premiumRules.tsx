@@ -28,7 +28,6 @@ export const premiumRules: RuleGroup = {
   glyph: BadgePlus,
   fields: ['premiums', 'premiumStacking', 'holidays'],
   Fields: PremiumFields,
-  appliesTo: ({ rateType }) => rateType === 'hourly',
   summarise: ({ premiums }, t, format) =>
     summaryOf(
       premiums.map(({ name, unit, value }) =>
