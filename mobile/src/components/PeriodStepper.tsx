@@ -7,15 +7,28 @@ import type { Format } from '../i18n/format';
 import { useFormat } from '../providers/FormatProvider';
 import { Chip, Column, IconButton, Row, Segments, Text } from '../ui';
 
-export function PeriodStepper({ period }: { period: Period }) {
+interface Props {
+  period: Period;
+  /** Whose pay period it is. */
+  jobName?: string;
+}
+
+export function PeriodStepper({ period, jobName }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { unit, isCurrent, isLast } = period;
+  const { unit, isCurrent, isLast, hasPayPeriods } = period;
+  const units = GROUPINGS.filter(
+    value => hasPayPeriods || value !== 'payPeriod',
+  );
+  const nearness =
+    (isCurrent || isLast) &&
+    t(`history.period.${unit}.${isCurrent ? 'current' : 'last'}`);
+  const caption = jobName ?? nearness;
   return (
     <Column gap="sm">
       <Segments
         label={t('history.period.label')}
-        options={GROUPINGS.map(value => ({
+        options={units.map(value => ({
           value,
           label: t(`history.period.${value}.name`),
         }))}
@@ -27,9 +40,9 @@ export function PeriodStepper({ period }: { period: Period }) {
           <Text role="heading" aria-live="polite" variant="heading">
             {titleOf(period, format)}
           </Text>
-          {(isCurrent || isLast) && (
+          {caption && (
             <Text variant="caption" color="muted">
-              {t(`history.period.${unit}.${isCurrent ? 'current' : 'last'}`)}
+              {caption}
             </Text>
           )}
         </Column>
@@ -60,6 +73,7 @@ function titleOf({ unit, range }: Period, format: Format): string {
     case 'day':
       return format.date(range.from);
     case 'week':
+    case 'payPeriod':
       return format.range(range);
     case 'month':
       return format.month(range.from);

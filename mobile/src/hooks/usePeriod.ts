@@ -1,18 +1,29 @@
 import { useState } from 'react';
-import { addDays, isWithin, periodOf, type PeriodUnit } from '@shiftworth/pay';
-import type { LocalDate } from '@shiftworth/records';
+import {
+  addDays,
+  isWithin,
+  payPeriodOf,
+  periodOf,
+  type PeriodUnit,
+} from '@shiftworth/pay';
+import type { Grouping, LocalDate, PaySchedule } from '@shiftworth/records';
 import { useToday } from './useNow';
 import { useSettings } from './useSettings';
 
 export type Period = ReturnType<typeof usePeriod>;
 
-/** A day, week, month or year to step through. It follows today until it is moved. */
-export function usePeriod(firstUnit: PeriodUnit) {
+/** A calendar period, or a schedule's pay period, to step through. It follows today until it is moved. */
+export function usePeriod(firstUnit: PeriodUnit, schedule?: PaySchedule) {
   const today = useToday();
   const { weekStartsOn } = useSettings();
-  const [unit, setUnit] = useState(firstUnit);
+  const [chosenUnit, setUnit] = useState<Grouping>(firstUnit);
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
-  const around = (date: LocalDate) => periodOf(unit, date, weekStartsOn);
+  const calendarUnit = chosenUnit === 'payPeriod' ? firstUnit : chosenUnit;
+  const unit = schedule ? chosenUnit : calendarUnit;
+  const around = (date: LocalDate) =>
+    schedule && unit === 'payPeriod'
+      ? payPeriodOf(schedule, date)
+      : periodOf(calendarUnit, date, weekStartsOn);
   const current = around(today);
   const range = around(chosenDate ?? today);
 
@@ -22,6 +33,7 @@ export function usePeriod(firstUnit: PeriodUnit) {
 
   return {
     unit,
+    hasPayPeriods: schedule !== undefined,
     range,
     isCurrent: isWithin(today, range),
     isLast: isWithin(addDays(current.from, -1), range),

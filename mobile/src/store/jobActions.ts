@@ -3,6 +3,7 @@ import { jobFromForm, type Job, type JobForm } from '@shiftworth/records';
 import { Failure } from '../i18n/Failure';
 import type { Draft } from './core/draft';
 import type { RecordStore } from './core/recordStore';
+import { payslipChecksSlot } from './payslipActions';
 import { readAllShifts, unfileShift } from './shiftDays';
 import { activeJobIdSlot, jobsSlot, openShiftSlot } from './slots';
 
@@ -30,7 +31,7 @@ export function setArchived(
   });
 }
 
-/** Its shifts go with it. */
+/** Its shifts and payslip checks go with it. */
 export function deleteJob(store: RecordStore, jobId: string) {
   return store.change(async draft => {
     await refuseWhileClockedIn(draft, jobId);
@@ -39,6 +40,9 @@ export function deleteJob(store: RecordStore, jobId: string) {
         await unfileShift(draft, shift);
       }
     }
+    await draft.update(payslipChecksSlot, checks =>
+      checks.filter(check => check.jobId !== jobId),
+    );
     await draft.update(jobsSlot, jobs => jobs.filter(({ id }) => id !== jobId));
   });
 }

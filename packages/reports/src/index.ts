@@ -1,5 +1,6 @@
 export { filterShifts, isSameFilter } from './filterShifts';
 export { groupShifts, type GroupUnit, type ShiftGroup } from './groupShifts';
+export * from './payslip';
 export { splitByJob } from './splitByJob';
 export * from './stats';
 export * from './timesheet';

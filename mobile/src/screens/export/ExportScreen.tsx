@@ -8,6 +8,7 @@ import type { AppRoutes } from '../../navigation/routes';
 import { Loading, Notice, Screen } from '../../ui';
 import { ExportActions } from './ExportActions';
 import { FilterFields } from './FilterFields';
+import { PayPeriodStepper } from './PayPeriodStepper';
 import { RangeShortcuts } from './RangeShortcuts';
 import { useSelection, type Selection } from './useSelection';
 
@@ -24,6 +25,7 @@ export function ExportScreen({
       footer={<ExportActions selection={selection} />}
     >
       <RangeShortcuts selection={selection} />
+      <PayPeriodStepper selection={selection} />
       <DateRangeFields value={selection.range} onChange={selection.setRange} />
       <FilterFields selection={selection} />
       <Contents selection={selection} />

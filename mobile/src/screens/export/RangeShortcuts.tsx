@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { addDays, periodOf } from '@shiftworth/pay';
 import { useToday } from '../../hooks/useNow';
 import { ALL_TIME } from '../../hooks/usePricedShifts';
+import { useScheduledJobs } from '../../hooks/useScheduledJobs';
 import { useSettings } from '../../hooks/useSettings';
 import { Chip, ChipStrip } from '../../ui';
 import type { Selection } from './useSelection';
@@ -12,6 +13,7 @@ export function RangeShortcuts({ selection }: { selection: Selection }) {
   const { t } = useTranslation();
   const today = useToday();
   const { weekStartsOn } = useSettings();
+  const jobs = useScheduledJobs();
   const periods = UNITS.flatMap(unit => {
     const current = periodOf(unit, today, weekStartsOn);
     const last = periodOf(unit, addDays(current.from, -1), weekStartsOn);
@@ -26,6 +28,18 @@ export function RangeShortcuts({ selection }: { selection: Selection }) {
   ];
   return (
     <ChipStrip>
+      {jobs.map(job => (
+        <Chip
+          key={job.id}
+          label={
+            jobs.length > 1
+              ? t('history.period.payPeriod.ofJob', { name: job.name })
+              : t('history.period.payPeriod.name')
+          }
+          selected={selection.isPayPeriodOf(job)}
+          onPress={() => selection.choosePayPeriod(job, today)}
+        />
+      ))}
       {shortcuts.map(({ label, range }) => (
         <Chip
           key={label}

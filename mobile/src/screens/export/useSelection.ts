@@ -1,13 +1,16 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { payPeriodOf } from '@shiftworth/pay';
 import {
   NO_FILTER,
   type DateRange,
+  type LocalDate,
   type ShiftFilter,
 } from '@shiftworth/records';
 import { filterShifts } from '@shiftworth/reports';
 import { usePeriod } from '../../hooks/usePeriod';
 import { ALL_TIME, usePricedShifts } from '../../hooks/usePricedShifts';
+import type { ScheduledJob } from '../../hooks/useScheduledJobs';
 import type { AppRoutes } from '../../navigation/routes';
 import { toggled } from '../history/toggled';
 
@@ -51,6 +54,14 @@ export function useSelection(first: AppRoutes['Export']) {
     range: isChosen(ALL_TIME) ? workedRange : chosen,
     isChosen,
     setRange,
+    isPayPeriodOf: ({ id, paySchedule }: ScheduledJob) =>
+      filter.jobIds.length === 1 &&
+      filter.jobIds.includes(id) &&
+      isChosen(payPeriodOf(paySchedule, chosen.from)),
+    choosePayPeriod({ id, paySchedule }: ScheduledJob, date: LocalDate) {
+      setRange(payPeriodOf(paySchedule, date));
+      change({ jobIds: [id] });
+    },
     jobIds: filter.jobIds,
     toggleJob: (id: string) => change({ jobIds: toggled(filter.jobIds, id) }),
     chooseAllJobs: () => change({ jobIds: [] }),

@@ -22,9 +22,13 @@ export function ActiveFilters({ history }: { history: History }) {
   const [naming, setNaming] = useState(false);
   const { filter } = history;
   const grouping = history.period.unit;
+  const payJobId = history.payJob?.id;
   const parts = useFilterParts(filter);
   const openView = useSavedViews().data?.find(
-    view => view.grouping === grouping && isSameFilter(view.filter, filter),
+    view =>
+      view.grouping === grouping &&
+      view.payJobId === payJobId &&
+      isSameFilter(view.filter, filter),
   );
   return (
     <>
@@ -51,7 +55,7 @@ export function ActiveFilters({ history }: { history: History }) {
       {naming && (
         <ViewNameDialog
           title={t('history.views.save')}
-          onSave={name => saveView(store, { name, grouping, filter })}
+          onSave={name => saveView(store, { name, grouping, payJobId, filter })}
           onClose={() => setNaming(false)}
         />
       )}

@@ -31,19 +31,21 @@ export function FilterSheet({ history, onClose }: Props) {
   return (
     <Sheet title={t('history.filter.title')} onClose={onClose}>
       <DatesField history={history} />
-      <Field label={t('history.filter.jobs')}>
-        <Row wrap>
-          {jobs.map(({ id, name, color }) => (
-            <Chip
-              key={id}
-              label={name}
-              leading={<Dot color={color} />}
-              selected={jobIds.includes(id)}
-              onPress={() => changeFilter({ jobIds: toggled(jobIds, id) })}
-            />
-          ))}
-        </Row>
-      </Field>
+      {!history.payJob && (
+        <Field label={t('history.filter.jobs')}>
+          <Row wrap>
+            {jobs.map(({ id, name, color }) => (
+              <Chip
+                key={id}
+                label={name}
+                leading={<Dot color={color} />}
+                selected={jobIds.includes(id)}
+                onPress={() => changeFilter({ jobIds: toggled(jobIds, id) })}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
       <Field label={t('shift.type')}>
         <Row wrap>
           {SHIFT_TYPES.map(type => (

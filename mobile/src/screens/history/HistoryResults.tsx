@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterShifts } from '@shiftworth/reports';
+import { JobChips } from '../../components/JobChips';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { TotalsCard } from '../../components/TotalsCard';
 import { useFailureText } from '../../hooks/useFailureText';
 import { usePricedShifts } from '../../hooks/usePricedShifts';
+import { useScheduledJobs } from '../../hooks/useScheduledJobs';
 import { Button, Column, Loading, Notice } from '../../ui';
 import { ActiveFilters } from './ActiveFilters';
 import { AddShiftButton } from './AddShiftButton';
 import { EmptyHistory } from './EmptyHistory';
+import { PayslipLink } from './PayslipLink';
 import { ShiftList } from './ShiftList';
 import type { History } from './useHistory';
 
@@ -20,7 +23,8 @@ interface Props {
 export function HistoryResults({ history, onRetry }: Props) {
   const { t } = useTranslation();
   const failureText = useFailureText();
-  const { filter, isFiltered } = history;
+  const scheduledJobs = useScheduledJobs();
+  const { appliedFilter: filter, isFiltered, payJob } = history;
   const { data: priced, error } = usePricedShifts(history.range);
   const shifts = useMemo(
     () => filterShifts(priced ?? [], filter),
@@ -52,10 +56,20 @@ export function HistoryResults({ history, onRetry }: Props) {
         header={
           <Column gap="sm">
             {filter.dates === 'period' && (
-              <PeriodStepper period={history.period} />
+              <PeriodStepper period={history.period} jobName={payJob?.name} />
+            )}
+            {payJob && (
+              <JobChips
+                jobs={scheduledJobs}
+                chosen={payJob}
+                onChoose={history.choosePayJob}
+              />
             )}
             {isFiltered && <ActiveFilters history={history} />}
             {shifts.length > 0 && <TotalsCard shifts={shifts} />}
+            {payJob && shifts.length > 0 && (
+              <PayslipLink jobId={payJob.id} date={history.range.to} />
+            )}
           </Column>
         }
       />

@@ -20,7 +20,7 @@ export function HistoryScreen() {
   const openPremium = useOpenPremium();
   const [tool, setTool] = useState<'search' | 'filters' | 'views'>();
   const [tries, retry] = useReducer(count => count + 1, 0);
-  const { range, filter } = history;
+  const { range, appliedFilter: filter } = history;
   const { words } = filter;
   const showsSearch = tool === 'search' || words !== '';
   const closeTool = () => setTool(undefined);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { daysBetween } from '@shiftworth/pay';
 import {
@@ -8,8 +8,10 @@ import {
   type ShiftFilter,
 } from '@shiftworth/records';
 import { isSameFilter, type GroupUnit } from '@shiftworth/reports';
+import { useActiveJob } from '../../hooks/useActiveJob';
 import { usePeriod } from '../../hooks/usePeriod';
 import { ALL_TIME } from '../../hooks/usePricedShifts';
+import { useScheduledJobs } from '../../hooks/useScheduledJobs';
 import { useSlot } from '../../hooks/useSlot';
 import { shiftIndexSlot } from '../../store/slots';
 
@@ -20,8 +22,17 @@ export type History = ReturnType<typeof useHistory>;
 /** What History is asked to show, and the ways to change that. */
 export function useHistory() {
   const navigation = useNavigation();
-  const period = usePeriod('month');
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [chosenFilter, setFilter] = useState(NO_FILTER);
+  const [scheduledJob, choosePayJob] = useScheduledJob(chosenFilter);
+  const period = usePeriod('month', scheduledJob?.paySchedule);
+  const payJob =
+    chosenFilter.dates === 'period' && period.unit === 'payPeriod'
+      ? scheduledJob
+      : undefined;
+  const { filter, appliedFilter } = useMemo(
+    () => filtersFor(chosenFilter, payJob?.id),
+    [chosenFilter, payJob?.id],
+  );
   const { countByJob } = useSlot(shiftIndexSlot);
   const range = rangeOf(filter, period.range);
   const groupUnit: GroupUnit =
@@ -33,7 +44,10 @@ export function useHistory() {
 
   return {
     period,
+    payJob,
+    choosePayJob,
     filter,
+    appliedFilter,
     range,
     groupUnit,
     hasShifts: Object.values(countByJob).some(count => count > 0),
@@ -43,6 +57,7 @@ export function useHistory() {
     clearFilter: () => setFilter(NO_FILTER),
     openView(view: SavedView) {
       setFilter(view.filter);
+      choosePayJob(view.payJobId);
       period.setUnit(view.grouping);
       period.goToToday();
     },
@@ -52,6 +67,27 @@ export function useHistory() {
         suggestsDate ? { date: range.to } : {},
       ),
   };
+}
+
+/** Whose pay periods to offer: the job chosen, else one filtered for, else the one on Today. */
+function useScheduledJob({ jobIds }: ShiftFilter) {
+  const jobs = useScheduledJobs();
+  const activeJob = useActiveJob();
+  const [chosenId, choose] = useState<string>();
+  const [preferred] = [chosenId, ...jobIds, activeJob?.id].flatMap(id =>
+    jobs.filter(job => job.id === id),
+  );
+  return [preferred ?? jobs[0], choose] as const;
+}
+
+/** A pay period belongs to one job, which takes the place of the filter's jobs. */
+function filtersFor(chosen: ShiftFilter, payJobId: string | undefined) {
+  return payJobId === undefined
+    ? { filter: chosen, appliedFilter: chosen }
+    : {
+        filter: { ...chosen, jobIds: NO_FILTER.jobIds },
+        appliedFilter: { ...chosen, jobIds: [payJobId] },
+      };
 }
 
 function rangeOf({ dates }: ShiftFilter, period: DateRange): DateRange {

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { formFromJob, type Job } from '@shiftworth/records';
 import { RULE_GROUPS } from '../../components/jobForm/ruleGroups';
 import { JobRow } from '../../components/JobRow';
 import { useCurrentJobs } from '../../hooks/useActiveJob';
 import { useToday } from '../../hooks/useNow';
+import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
+import { jobsSlot } from '../../store/slots';
 import { ListCard, ListRow, Section, Sheet } from '../../ui';
 
 export function WorkSection() {
@@ -16,6 +19,7 @@ export function WorkSection() {
   const navigation = useNavigation();
   const today = useToday();
   const jobs = useCurrentJobs();
+  const hasAnyJob = useSlot(jobsSlot).length > 0;
   const [choosingJob, setChoosingJob] = useState(false);
   const onlyJob = jobs.length === 1 ? jobs[0] : undefined;
   const { glyph, summarise } = RULE_GROUPS.overtime;
@@ -48,6 +52,14 @@ export function WorkSection() {
             onPress={() =>
               onlyJob ? editOvertime(onlyJob) : setChoosingJob(true)
             }
+          />
+        )}
+        {hasAnyJob && (
+          <ListRow
+            glyph={ReceiptText}
+            title={t('payslip.listTitle')}
+            detail={t('payslip.purpose')}
+            onPress={() => navigation.navigate('Payslips', {})}
           />
         )}
       </ListCard>

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import {
   diaryEntrySchema,
   jobSchema,
+  payslipCheckSchema,
   savedViewSchema,
   settingsSchema,
   shiftSchema,
@@ -9,6 +10,7 @@ import {
 import type { Draft } from '../core/draft';
 import type { Slot, SlotReader } from '../core/slot';
 import { readAllEntries, replaceAllEntries } from '../diary/storedEntries';
+import { payslipChecksSlot } from '../payslipActions';
 import { readAllShifts, replaceAllShifts } from '../shiftDays';
 import { jobsSlot, openShiftSlot, settingsSlot } from '../slots';
 import { savedViewsSlot } from '../viewActions';
@@ -30,6 +32,7 @@ export const COLLECTIONS = {
     replaceAll: replaceAllShifts,
   },
   savedViews: listIn(savedViewsSlot, savedViewSchema),
+  payslipChecks: listIn(payslipChecksSlot, payslipCheckSchema),
   diaryEntries: {
     schema: diaryEntrySchema,
     readAll: readAllEntries,

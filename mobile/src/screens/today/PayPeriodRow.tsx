@@ -1,0 +1,105 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import {
+  localDateOf,
+  MINUTE,
+  nextPayday,
+  payPeriodOf,
+  SECOND,
+  totalsOf,
+} from '@shiftworth/pay';
+import type { Job, PaySchedule } from '@shiftworth/records';
+import { FailureBanner } from '../../components/FailureBanner';
+import { useNow } from '../../hooks/useNow';
+import { useSlot } from '../../hooks/useSlot';
+import { useFormat } from '../../providers/FormatProvider';
+import { useServices } from '../../providers/ServicesProvider';
+import { openShiftSlot } from '../../store/slots';
+import { Icon, ListCard, ListRow, Row, Text, Touchable } from '../../ui';
+import { RowContent } from '../../ui/RowContent';
+import { useLivePricing } from './useLivePricing';
+
+export function PayPeriodRow({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return job.paySchedule ? (
+    <PeriodEarnings job={job} schedule={job.paySchedule} />
+  ) : (
+    <ListCard>
+      <ListRow
+        glyph={ReceiptText}
+        title={t('payslip.invite.title')}
+        detail={t('payslip.invite.detail')}
+        onPress={() =>
+          navigation.navigate('JobEditor', {
+            jobId: job.id,
+            onlyRules: 'payPeriod',
+          })
+        }
+      />
+    </ListCard>
+  );
+}
+
+function PeriodEarnings({
+  job,
+  schedule,
+}: {
+  job: Job;
+  schedule: PaySchedule;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { today, totals, error } = usePeriodTotals(job, schedule);
+  if (error !== undefined) {
+    return <FailureBanner error={error} />;
+  }
+  const { date } = nextPayday(schedule, today);
+  const title = t('history.period.payPeriod.current');
+  const amount = totals && format.money(totals.pay);
+  const payday =
+    date === today
+      ? t('payslip.paydayToday')
+      : t('payslip.nextPayday', { date: format.day(date) });
+  return (
+    <ListCard>
+      <Touchable
+        aria-label={[title, amount, payday].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('Payslips', { jobId: job.id })}
+      >
+        <RowContent
+          title={title}
+          detail={payday}
+          trailing={
+            <Row gap="xs">
+              <Text variant="heading" tabular>
+                {amount}
+              </Text>
+              <Icon glyph={ChevronRight} size="sm" color="muted" />
+            </Row>
+          }
+        />
+      </Touchable>
+    </ListCard>
+  );
+}
+
+function usePeriodTotals(job: Job, schedule: PaySchedule) {
+  const { clock } = useServices();
+  const openShift = useSlot(openShiftSlot);
+  const now = useNow(useIsFocused() && openShift ? SECOND : MINUTE);
+  const today = localDateOf(now, clock.zone());
+  // A night shift stays in the period it began in.
+  const day = openShift ? localDateOf(openShift.start, openShift.zone) : today;
+  const { priced, error } = useLivePricing(payPeriodOf(schedule, day), {
+    job,
+    openShift,
+    day,
+    now,
+  });
+  const own = priced?.filter(({ shift }) => shift.jobId === job.id);
+  return { today, totals: own && totalsOf(own), error };
+}

@@ -1,0 +1,3 @@
+export type { Cause } from './causesOf';
+export { payslipOn, payslipsOf, totalOwed, type Payslip } from './payslips';
+export type { Verdict } from './verdictOf';
