@@ -1,10 +1,12 @@
 import { addDays, HOUR, instantAt } from '@shiftworth/pay';
 import {
   DEFAULT_PAY_RULES,
+  DEFAULT_PAYROLL,
   type ClockTime,
   type Instant,
   type Job,
   type LocalDate,
+  type PayPremium,
   type PayRules,
   type Shift,
 } from '@shiftworth/records';
@@ -31,18 +33,38 @@ export function aJob({ rate = 20, rules, ...fields }: JobOptions = {}): Job {
     defaultRateId: 'rate',
     rates: [{ id: 'rate', label: '', amounts: [{ from: null, amount: rate }] }],
     rules: [{ ...DEFAULT_PAY_RULES, ...rules, from: null }],
+    ...DEFAULT_PAYROLL,
     archived: false,
     createdAt: 0,
     ...fields,
   };
 }
 
+/** 50% more on Saturdays and Sundays. */
+export function aPremium(fields: Partial<PayPremium> = {}): PayPremium {
+  return {
+    name: 'Weekend',
+    days: [6, 0],
+    onHolidays: false,
+    window: null,
+    unit: 'percent',
+    value: 50,
+    ...fields,
+  };
+}
+
+type BreakPlan = readonly [
+  from: ClockTime,
+  to: ClockTime | null,
+  paid?: 'paid',
+];
+
 interface ShiftOptions extends Partial<Omit<Shift, 'breaks'>> {
   date?: LocalDate;
   from?: ClockTime;
   /** Null leaves the shift open. A time not after `from` is on the next day. */
   to?: ClockTime | null;
-  breaks?: readonly (readonly [from: ClockTime, to: ClockTime | null])[];
+  breaks?: readonly BreakPlan[];
 }
 
 /** A shift of `aJob()`: Monday, 09:00 to 17:00 in London. */
@@ -67,10 +89,11 @@ export function aShift({
     zone,
     type: 'normal',
     note: '',
-    breaks: breaks.map(([breakFrom, breakTo]) => ({
+    breaks: breaks.map(([breakFrom, breakTo, paid]) => ({
       id: `break-${next(breakFrom)}`,
       start: next(breakFrom),
       end: breakTo === null ? null : next(breakTo),
+      ...(paid && { paid: true }),
     })),
     updatedAt: start,
     ...fields,

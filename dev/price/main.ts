@@ -19,5 +19,5 @@ function fail(message: string) {
 if (process.argv[2]) {
   main(process.argv[2]);
 } else {
-  fail('Usage: npm run -s price -- FILE (see docs/pay-rules.md)');
+  fail('Usage: npm run -s price -- FILE (see docs/pay-scenarios.md)');
 }

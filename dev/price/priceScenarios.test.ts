@@ -40,6 +40,39 @@ test('a shift can have its own rate', () => {
 });
 
 test.each([
+  [
+    'a field overrides its preset',
+    { preset: 'us-federal', dailyOtThresholdMin: 540 },
+    '210.00',
+  ],
+  ['a hospital needs no start date', { preset: 'us-hospital' }, '220.00'],
+  [
+    'a premium may run to 24:00',
+    { premiums: [{ from: '17:00', to: '24:00', percent: 25 }] },
+    '225.00',
+  ],
+  ['a premium may always apply', { premiums: [{ perHour: 1 }] }, '230.00'],
+  [
+    'a premium may follow holidays',
+    {
+      holidays: ['2026-03-02'],
+      premiums: [{ onHolidays: true, percent: 100 }],
+    },
+    '420.00',
+  ],
+])('%s', (_name, rules, pay) => {
+  expect(
+    price({ ...scenario, job: { rate: 20, ...rules } }).answers,
+  ).toMatchObject([{ pay }]);
+});
+
+test.each([
+  ['an unknown preset', { job: { rate: 20, preset: 'mars' } }, 'job.preset'],
+  [
+    'a premium with no amount',
+    { job: { rate: 20, premiums: [{ days: [0] }] } },
+    'percent or perHour',
+  ],
   ['an unknown zone', { zone: 'Mars/Olympus' }, 'Expected a zone'],
   ['an unknown rule', { job: { rate: 20, overtime: 2 } }, '"overtime"'],
   ['a missing rate', { job: {} }, 'needs a rate'],

@@ -1,11 +1,14 @@
 import { isTimeZone } from '@shiftworth/pay';
 import {
   amountSchema,
+  localDateSchema,
+  OVERTIME_PRESET_NAMES,
   payRulesSchema,
   SHIFT_TYPES,
   weekdaySchema,
 } from '@shiftworth/records';
 import { z } from 'zod';
+import { scenarioPremiumSchema } from './scenarioPremium';
 
 const instant = z.iso
   .datetime({
@@ -36,7 +39,15 @@ const shiftSchema = z
 // Strict, because ignoring a misspelt or unknown rule would print a wrong amount.
 const jobSchema = payRulesSchema
   .omit({ weekStartsOn: true })
-  .extend({ name: z.string(), color: z.string(), rate: amountSchema })
+  .extend({
+    name: z.string(),
+    color: z.string(),
+    rate: amountSchema,
+    preset: z.enum(OVERTIME_PRESET_NAMES),
+    overtimePeriodStart: localDateSchema,
+    premiums: z.array(scenarioPremiumSchema),
+    holidays: z.array(localDateSchema),
+  })
   .partial()
   .strict();
 

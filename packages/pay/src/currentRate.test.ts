@@ -1,4 +1,4 @@
-import { aJob, aShift, at, daysOf } from '../../../test/builders';
+import { aJob, aPremium, aShift, at, daysOf } from '../../../test/builders';
 import { currentRate } from './currentRate';
 
 const SATURDAY = '2026-03-07';
@@ -108,6 +108,66 @@ test.each([
     }),
     now: '09:00',
     expected: { hourly: 25, boosts: [] },
+  },
+  {
+    name: 'at the instant double time starts',
+    job: aJob({ rules: { doubleTimeThresholdMin: 720 } }),
+    now: '21:00',
+    expected: { hourly: 40, boosts: [{ kind: 'doubleTime', multiplier: 2 }] },
+  },
+  {
+    name: 'on a seventh day',
+    job: aJob({ rules: { seventhDay: true, weekStartsOn: 0 } }),
+    others: daysOf([2, 2, 2, 2, 2, 2], { date: '2026-03-01' }),
+    now: '09:00',
+    expected: { hourly: 30, minutesUntilOvertime: 0 },
+  },
+  {
+    name: 'with a premium per hour',
+    job: aJob({
+      rules: { premiums: [aPremium({ unit: 'perHour', value: 2 })] },
+    }),
+    now: '10:00',
+    expected: {
+      hourly: 22,
+      boosts: [{ kind: 'premium', name: 'Weekend', multiplier: null }],
+    },
+  },
+  {
+    name: 'when a higher premium beats night',
+    job: aJob({
+      rules: { premiums: [aPremium()], premiumStacking: 'highest' },
+    }),
+    shift: { from: '20:00' },
+    now: '23:00',
+    expected: { hourly: 30, boosts: [{ name: 'Weekend', multiplier: 1.5 }] },
+  },
+  {
+    name: 'in overtime on an average that a night has lifted',
+    job: aJob({ rules: { overtimeBase: 'average' } }),
+    others: daysOf([8], { from: '22:00' }),
+    now: '17:00',
+    expected: { hourly: expect.closeTo(31.25), boosts: [overtime] },
+  },
+  {
+    name: 'on a paid break',
+    shift: { breaks: [['16:00', null, 'paid']] },
+    now: '17:00',
+    expected: { hourly: 30, minutesUntilOvertime: 0 },
+  },
+  {
+    name: 'before a start that was rounded up',
+    job: aJob({ rules: { roundToMin: 15 } }),
+    shift: { from: '05:55' },
+    now: '05:56',
+    expected: { hourly: 20, boosts: [], minutesUntilOvertime: 480 },
+  },
+  {
+    name: 'after a start that was rounded down',
+    job: aJob({ rules: { roundToMin: 15 } }),
+    shift: { from: '09:05' },
+    now: '16:56',
+    expected: { hourly: 20, minutesUntilOvertime: 4 },
   },
 ])('$name', ({ job = aJob(), others = [], shift, now, expected }) => {
   const open = aShift({ date: SATURDAY, to: null, ...shift });

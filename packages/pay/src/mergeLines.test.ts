@@ -1,4 +1,4 @@
-import { aJob, daysOf } from '../../../test/builders';
+import { aJob, aPremium, daysOf } from '../../../test/builders';
 import { mergeLines } from './mergeLines';
 import { priceShifts } from './priceShifts';
 
@@ -17,4 +17,20 @@ test('leaves the shifts’ own lines alone', () => {
   const priced = priceShifts(jobs, shifts, 0);
   mergeLines(priced);
   expect(priced[0].lines[0].amount).toBe(160);
+});
+
+test('keeps premiums with different names apart', () => {
+  const premiums = ['Early', 'Site'].map(name =>
+    aPremium({ name, days: [1, 2] }),
+  );
+  const priced = priceShifts(
+    [aJob({ rules: { premiums } })],
+    daysOf([1, 1]),
+    0,
+  );
+  expect(mergeLines(priced)).toMatchObject([
+    { kind: 'regular' },
+    { name: 'Early', amount: 20 },
+    { name: 'Site', amount: 20 },
+  ]);
 });

@@ -3,18 +3,28 @@ import { HOUR, MINUTE } from './calendar/units';
 export type PayLineKind =
   | 'regular'
   | 'overtime'
-  /** The extra for overtime that a per-shift amount has already paid once. */
-  | 'overtimePremium'
-  /** The extra for night time, which another line has already paid once. */
-  | 'night'
+  | 'doubleTime'
   | 'shift'
   | 'salary'
   | 'oncall'
-  | 'h24';
+  | 'h24'
+  | 'leave'
+  | 'sick'
+  // Only the extra, for time that another line has already paid once.
+  | 'overtimePremium'
+  | 'doubleTimePremium'
+  | 'night'
+  | 'premium'
+  // Amounts with no time.
+  | 'tips'
+  | 'bonus'
+  | 'mileage';
 
 /** One row of a payslip. With a rate, its amount is always hours × rate. */
 export interface PayLine {
   kind: PayLineKind;
+  /** A premium's own name. */
+  name?: string;
   minutes: number;
   /** Per hour, with the multiplier already in it. Null for a flat amount. */
   rate: number | null;

@@ -1,11 +1,13 @@
 import type { Instant, Job, Shift } from '@shiftworth/records';
-import { MINUTE } from './calendar/units';
-import { amountsOf, type PricedShift } from './pricedShift';
+import { pricedShiftOf, type PricedShift } from './pricedShift';
+import { averageBase } from './rules/averageBase';
 import { createOvertimeTally } from './rules/overtime';
 import { payLinesOf } from './rules/payLinesOf';
 import { spreadSalary } from './rules/spreadSalary';
+import { straightPay } from './rules/straightPay';
+import { termsOf } from './terms';
 import { shiftsInOrder, startOrder } from './time/startOrder';
-import { workOf, type Work } from './time/work';
+import { workOf } from './time/work';
 
 /**
  * Prices the given jobs' shifts, in start order. Whatever is open runs to `now`.
@@ -38,28 +40,17 @@ function priceJob(
   shifts: readonly Shift[],
   now: Instant,
 ): PricedShift[] {
+  const terms = termsOf(job);
+  const straight = shiftsInOrder(job, shifts).map(shift =>
+    straightPay(workOf(job, terms, shift, now)),
+  );
+  const averageOf = averageBase(straight);
   const tally = createOvertimeTally();
-  return shiftsInOrder(job, shifts).map(shift => {
-    const work = workOf(job, shift, now);
-    const otMs = tally.add(work);
-    return priceWork(work, otMs);
+  return straight.map(pay => {
+    const overtime = tally.add(pay.work);
+    const lines = payLinesOf(pay, overtime, averageOf);
+    return pricedShiftOf(pay.work, overtime.otMs, lines);
   });
-}
-
-function priceWork(work: Work, otMs: number): PricedShift {
-  const lines = payLinesOf(work, otMs);
-  const { pay, otPay } = amountsOf(lines);
-  return {
-    shift: work.shift,
-    date: work.date,
-    workedMin: work.workedMs / MINUTE,
-    breakMin: work.breakMs / MINUTE,
-    otMin: otMs / MINUTE,
-    nightMin: work.nightMs / MINUTE,
-    pay,
-    otPay,
-    lines,
-  };
 }
 
 function byStart(a: PricedShift, b: PricedShift): number {

@@ -37,6 +37,25 @@ test.each([
     jobs: [changed(hourly, { weekStartsOn: 0 }, '2026-04-14')],
     expected: { from: '2026-04-06', to: '2026-04-19' },
   },
+  {
+    name: 'a longer overtime period is needed whole',
+    jobs: [
+      aJob({ rules: { overtimePeriod: { days: 14, start: '2026-03-09' } } }),
+    ],
+    expected: { from: '2026-04-06', to: '2026-04-19' },
+  },
+  {
+    name: 'a seventh day needs the weeks that its period cuts through',
+    jobs: [
+      aJob({
+        rules: {
+          seventhDay: true,
+          overtimePeriod: { days: 10, start: '2026-03-30' },
+        },
+      }),
+    ],
+    expected: { from: '2026-04-06', to: '2026-04-19' },
+  },
 ])('$name', ({ jobs, expected }) => {
   expect(pricingRange(jobs, wednesday)).toEqual(expected);
 });

@@ -4,31 +4,48 @@ import {
   type Job,
   type LocalDate,
 } from '@shiftworth/records';
-import { joinRanges, periodOf } from './calendar/periods';
+import { dayNumberOf } from './calendar/dates';
+import { daysFrom, joinRanges } from './calendar/periods';
+import {
+  overtimeCycleOf,
+  overtimePeriodOf,
+  overtimeWeekOf,
+} from './rules/overtimePeriod';
 import { salaryKeyOf, salaryPeriodOf } from './rules/salaryPeriod';
 import { splitAtRuleChanges } from './rules/splitAtRuleChanges';
 
 /**
  * The days whose shifts are needed to price those in `range`: whole overtime
- * weeks and salary periods. Price these, then select.
+ * periods and salary periods. Price these, then select.
  */
 export function pricingRange(
   jobs: readonly Job[],
   range: DateRange,
 ): DateRange {
   return jobs
-    .flatMap(job => [wholeWeeks(job, range), wholeSalaryPeriods(job, range)])
+    .flatMap(job => [
+      withSeventhDayWeeks(job, wholeOvertimePeriods(job, range)),
+      wholeSalaryPeriods(job, range),
+    ])
     .reduce(joinRanges, range);
 }
 
-function wholeWeeks(job: Job, range: DateRange): DateRange {
-  const weeks = edgesOf(job, range)
-    .map(date => periodOf('week', date, inForce(job.rules, date).weekStartsOn))
+function wholeOvertimePeriods(job: Job, range: DateRange): DateRange {
+  const periods = edgesOf(job, range)
+    .map(date => rangeAround(job, date, overtimePeriodOf))
     .reduce(joinRanges, range);
-  // When the week's first day has changed, the days added may be mid-week too.
-  return weeks.from < range.from
-    ? wholeWeeks(job, { ...range, from: weeks.from })
-    : weeks;
+  // When the period has changed, the days added may be mid-period too.
+  return periods.from < range.from
+    ? wholeOvertimePeriods(job, { ...range, from: periods.from })
+    : periods;
+}
+
+/** A seventh day looks back over its week, which a period may cut through. */
+function withSeventhDayWeeks(job: Job, range: DateRange): DateRange {
+  return edgesOf(job, range)
+    .filter(date => inForce(job.rules, date).seventhDay)
+    .map(date => rangeAround(job, date, overtimeWeekOf))
+    .reduce(joinRanges, range);
 }
 
 function wholeSalaryPeriods(job: Job, range: DateRange): DateRange {
@@ -36,6 +53,16 @@ function wholeSalaryPeriods(job: Job, range: DateRange): DateRange {
     .filter(date => salaryKeyOf(job, date) !== null)
     .map(date => salaryPeriodOf(job, date))
     .reduce(joinRanges, range);
+}
+
+function rangeAround(
+  job: Job,
+  date: LocalDate,
+  daysOf: typeof overtimePeriodOf,
+): DateRange {
+  const cycle = overtimeCycleOf(inForce(job.rules, date));
+  const { first, days } = daysOf(cycle, dayNumberOf(date));
+  return daysFrom(first, days);
 }
 
 /** The first and last day under each version of the rules. */

@@ -11,9 +11,13 @@ test('adds up every figure', () => {
     shifts: 2,
     workedMin: 1140,
     breakMin: 60,
+    paidBreakMin: 0,
+    leaveMin: 0,
+    sickMin: 0,
     otMin: 180,
     nightMin: 120,
     pay: 420,
     otPay: 90,
+    extrasPay: 0,
   });
 });

@@ -4,6 +4,8 @@ import { DAY } from './units';
 /** A date as days since 1970-01-01, for arithmetic. */
 export type DayNumber = number;
 
+export const A_SUNDAY = dayNumberOf('1970-01-04');
+
 export function dayNumberOf(date: LocalDate): DayNumber {
   return Date.parse(date) / DAY;
 }
@@ -32,5 +34,9 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
 
 /** 0 is Sunday. */
 export function weekdayOf(date: LocalDate): number {
-  return new Date(date).getUTCDay();
+  return weekdayOfDay(dayNumberOf(date));
+}
+
+export function weekdayOfDay(day: DayNumber): number {
+  return (((day - A_SUNDAY) % 7) + 7) % 7;
 }

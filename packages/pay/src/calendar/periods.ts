@@ -1,5 +1,6 @@
 import type { DateRange, LocalDate } from '@shiftworth/records';
 import {
+  A_SUNDAY,
   addDays,
   addMonths,
   dateOfDay,
@@ -10,8 +11,6 @@ import {
 
 export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
 
-const A_SUNDAY = dayNumberOf('1970-01-04');
-
 export function periodOf(
   unit: PeriodUnit,
   date: LocalDate,
@@ -20,10 +19,8 @@ export function periodOf(
   switch (unit) {
     case 'day':
       return { from: date, to: date };
-    case 'week': {
-      const first = firstDayOfWeek(dayNumberOf(date), weekStartsOn);
-      return { from: dateOfDay(first), to: dateOfDay(first + 6) };
-    }
+    case 'week':
+      return daysFrom(firstDayOfWeek(dayNumberOf(date), weekStartsOn), 7);
     case 'month': {
       const from = `${date.slice(0, 7)}-01`;
       return { from, to: addDays(addMonths(from, 1), -1) };
@@ -39,8 +36,20 @@ export function firstDayOfWeek(
   day: DayNumber,
   weekStartsOn: number,
 ): DayNumber {
-  const aFirstDay = A_SUNDAY + weekStartsOn;
-  return aFirstDay + Math.floor((day - aFirstDay) / 7) * 7;
+  return firstDayOfCycle(day, A_SUNDAY + weekStartsOn, 7);
+}
+
+/** Cycles of equal length run end to end, before `anyFirstDay` and after it. */
+export function firstDayOfCycle(
+  day: DayNumber,
+  anyFirstDay: DayNumber,
+  days: number,
+): DayNumber {
+  return anyFirstDay + Math.floor((day - anyFirstDay) / days) * days;
+}
+
+export function daysFrom(first: DayNumber, days: number): DateRange {
+  return { from: dateOfDay(first), to: dateOfDay(first + days - 1) };
 }
 
 export function datesIn({ from, to }: DateRange): LocalDate[] {

@@ -1,5 +1,5 @@
 import type { ClockTime, Instant, LocalDate } from '@shiftworth/records';
-import { dateOfDay, dayNumberOf } from './dates';
+import { dateOfDay, dayNumberOf, type DayNumber } from './dates';
 import { offsetSpanAt } from './offsets';
 import type { Span } from './spans';
 import { DAY, HOUR, MINUTE } from './units';
@@ -8,7 +8,11 @@ import { DAY, HOUR, MINUTE } from './units';
 type WallTime = number;
 
 export function localDateOf(instant: Instant, zone: string): LocalDate {
-  return dateOfDay(Math.floor(wallTimeOf(instant, zone) / DAY));
+  return dateOfDay(localDayOf(instant, zone));
+}
+
+export function localDayOf(instant: Instant, zone: string): DayNumber {
+  return Math.floor(wallTimeOf(instant, zone) / DAY);
 }
 
 export function clockTimeOf(instant: Instant, zone: string): ClockTime {
@@ -48,6 +52,6 @@ export function onWallClock(spans: readonly Span[], zone: string): Span[] {
   return readings;
 }
 
-function wallTimeOf(instant: Instant, zone: string): WallTime {
+export function wallTimeOf(instant: Instant, zone: string): WallTime {
   return instant + offsetSpanAt(instant, zone).offset;
 }

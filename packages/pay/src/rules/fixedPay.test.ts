@@ -17,6 +17,15 @@ test.each([
     pay: 25,
   },
   {
+    name: '80 h in 14 days is a contract of 40 h a week',
+    rules: {
+      weeklyOtThresholdMin: 80 * 60,
+      overtimePeriod: { days: 14, start: '2026-03-02' },
+    },
+    shift: aShift({ to: '10:00' }),
+    pay: 25,
+  },
+  {
     name: 'a month holds 52 ÷ 12 weeks',
     rules: { fixedAmount: 5200, fixedPeriod: 'month' },
     shift: aShift({ to: '10:00' }),

@@ -1,14 +1,8 @@
-import { hourlyLine, type PayLine } from '../payLine';
+import { hourlyLine } from '../payLine';
 import type { Work } from '../time/work';
+import type { BasicPay } from './basicPay';
 
-export function hourlyPay(work: Work, otMs: number): PayLine[] {
-  const { rate, workedMs, nightMs } = work;
-  const { otMultiplier, nightMultiplier } = work.rules;
-  const premiumMs = nightMultiplier > 1 ? nightMs : 0;
-  const premium = rate * (nightMultiplier - 1);
-  return [
-    hourlyLine('regular', workedMs - otMs, rate),
-    hourlyLine('overtime', otMs, rate * otMultiplier, otMultiplier),
-    hourlyLine('night', premiumMs, premium, nightMultiplier),
-  ];
+export function hourlyPay({ rate, paidMs }: Work, otMs: number): BasicPay {
+  const line = hourlyLine('regular', paidMs - otMs, rate);
+  return { line, uncoveredMs: otMs, base: rate };
 }

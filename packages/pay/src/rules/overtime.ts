@@ -1,57 +1,70 @@
-import { dayNumberOf, type DayNumber } from '../calendar/dates';
-import { firstDayOfWeek } from '../calendar/periods';
 import { MINUTE } from '../calendar/units';
 import type { Work } from '../time/work';
-import { dutyPay } from './dutyPay';
+import { createDayTotals } from './dayTotals';
+import { isOrdinary } from './isOrdinary';
+import { overtimePeriodOf } from './overtimePeriod';
+import { isSeventhDay, SEVENTH_DAY_OVERTIME_MS } from './seventhDay';
+
+/** A shift ends with its overtime, and its overtime ends with its double time. */
+export interface Overtime {
+  otMs: number;
+  doubleMs: number;
+  /** The regular time that is left after the shift. May be Infinity. */
+  leftMs: number;
+}
+
+const NEVER: Overtime = { otMs: 0, doubleMs: 0, leftMs: Infinity };
 
 /**
  * Tells overtime from regular time as one job's work is added in start order.
- * Only regular time fills a threshold, so no moment is overtime twice.
+ * Only regular time fills the period's threshold, so no moment is overtime twice.
  */
 export function createOvertimeTally() {
-  const regularMsByDay = new Map<DayNumber, number>();
+  const workedMs = createDayTotals();
+  const regularMs = createDayTotals();
 
-  function regularMsIn(first: DayNumber, days: number): number {
-    let total = 0;
-    for (let day = first; day < first + days; day++) {
-      total += regularMsByDay.get(day) ?? 0;
+  function overtimeOf(work: Work): Overtime {
+    if (!isOrdinary(work)) {
+      return NEVER;
     }
-    return total;
-  }
-
-  /** How long the next shift can be before overtime starts. May be Infinity. */
-  function allowanceOf(work: Work): number {
-    if (dutyPay(work)) {
-      return Infinity;
+    const { rules, day, paidMs } = work;
+    const period = overtimePeriodOf(rules.overtimeCycle, day);
+    const today = workedMs.on(day);
+    let untilDouble = thresholdMs(rules.doubleTimeThresholdMin) - today;
+    let untilOvertime = Math.min(
+      thresholdMs(rules.dailyOtThresholdMin) - today,
+      thresholdMs(rules.weeklyOtThresholdMin) - regularMs.over(period),
+      untilDouble,
+    );
+    if (isSeventhDay(work, workedMs)) {
+      untilOvertime = 0;
+      untilDouble = Math.min(untilDouble, SEVENTH_DAY_OVERTIME_MS - today);
     }
-    const { dailyOtThresholdMin, weeklyOtThresholdMin, weekStartsOn } =
-      work.rules;
-    const day = dayNumberOf(work.date);
-    const weekStart = firstDayOfWeek(day, weekStartsOn);
-    const leftInDay = thresholdMs(dailyOtThresholdMin) - regularMsIn(day, 1);
-    const leftInWeek =
-      thresholdMs(weeklyOtThresholdMin) - regularMsIn(weekStart, 7);
-    return Math.max(0, Math.min(leftInDay, leftInWeek));
-  }
-
-  function overtimeOf(work: Work): number {
-    return Math.max(0, work.workedMs - allowanceOf(work));
+    return {
+      otMs: timePast(untilOvertime, paidMs),
+      doubleMs: timePast(untilDouble, paidMs),
+      leftMs: Math.max(0, untilOvertime - paidMs),
+    };
   }
 
   /** Counts the work towards the thresholds, and returns its overtime. */
-  function add(work: Work): number {
-    const otMs = overtimeOf(work);
-    if (!dutyPay(work)) {
-      const day = dayNumberOf(work.date);
-      regularMsByDay.set(day, regularMsIn(day, 1) + work.workedMs - otMs);
+  function add(work: Work): Overtime {
+    const overtime = overtimeOf(work);
+    if (isOrdinary(work)) {
+      workedMs.add(work.day, work.paidMs);
+      regularMs.add(work.day, work.paidMs - overtime.otMs);
     }
-    return otMs;
+    return overtime;
   }
 
-  return { allowanceOf, overtimeOf, add };
+  return { overtimeOf, add };
 }
 
 /** A threshold that is off is never reached. */
 export function thresholdMs(minutes: number | null): number {
   return minutes === null ? Infinity : Math.round(minutes * MINUTE);
+}
+
+function timePast(allowanceMs: number, ms: number): number {
+  return allowanceMs > 0 ? Math.max(0, ms - allowanceMs) : ms;
 }

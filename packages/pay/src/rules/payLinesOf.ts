@@ -1,22 +1,27 @@
 import type { PayLine } from '../payLine';
-import type { Work } from '../time/work';
+import { absencePay } from './absencePay';
+import type { AverageOf } from './averageBase';
+import { basicPay } from './basicPay';
 import { dutyPay } from './dutyPay';
-import { fixedPay } from './fixedPay';
-import { hourlyPay } from './hourlyPay';
-import { perShiftPay } from './perShiftPay';
+import { extrasPay } from './extrasPay';
+import type { Overtime } from './overtime';
+import { overtimePay } from './overtimePay';
+import type { StraightPay } from './straightPay';
 
-const PAY_BY_RATE_TYPE = {
-  hourly: hourlyPay,
-  shift: perShiftPay,
-  fixed: fixedPay,
-};
-
-export function payLinesOf(work: Work, otMs: number): PayLine[] {
-  const duty = dutyPay(work);
-  const lines = duty
-    ? [duty]
-    : PAY_BY_RATE_TYPE[work.rules.rateType](work, otMs);
-  return lines.filter(applies);
+export function payLinesOf(
+  { work, premiums }: StraightPay,
+  overtime: Overtime,
+  averageOf: AverageOf,
+): PayLine[] {
+  const basic = basicPay(work, overtime.otMs);
+  const mainLine = absencePay(work) ?? dutyPay(work) ?? basic.line;
+  const overtimeLines =
+    overtime.otMs > 0
+      ? overtimePay(work.rules, overtime, basic, averageOf(work))
+      : [];
+  return [mainLine]
+    .concat(overtimeLines, premiums, extrasPay(work))
+    .filter(applies);
 }
 
 /** A flat amount is due from the first moment. A rate needs some time. */

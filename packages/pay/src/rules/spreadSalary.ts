@@ -1,4 +1,4 @@
-import type { Job } from '@shiftworth/records';
+import { isAbsence, type Job } from '@shiftworth/records';
 import { MINUTE } from '../calendar/units';
 import { flatLine } from '../payLine';
 import { amountsOf, type PricedShift } from '../pricedShift';
@@ -30,14 +30,22 @@ export function spreadSalary(job: Job, priced: PricedShift[]): PricedShift[] {
   return unsalaried.concat([...periods.values()].flatMap(shareOut));
 }
 
+/** Leave and sickness take a share too, in place of their own pay. */
 function shareOut({ salary, shifts }: SalaryPeriod): PricedShift[] {
-  const totalMin = sumOf(shifts, ({ workedMin }) => workedMin);
-  return shifts.map(shift => {
-    const share = totalMin > 0 ? shift.workedMin / totalMin : 1 / shifts.length;
+  const totalMin = sumOf(shifts, paidMinOf);
+  return shifts.map(priced => {
+    const { type } = priced.shift;
+    const kind = isAbsence(type) ? type : 'salary';
+    const paidMin = paidMinOf(priced);
+    const share = totalMin > 0 ? paidMin / totalMin : 1 / shifts.length;
     const lines = [
-      flatLine('salary', shift.workedMin * MINUTE, salary * share),
-      ...shift.lines.filter(({ kind }) => kind !== 'salary'),
+      flatLine(kind, paidMin * MINUTE, salary * share),
+      ...priced.lines.filter(line => line.kind !== kind),
     ];
-    return { ...shift, pay: amountsOf(lines).pay, lines };
+    return { ...priced, pay: amountsOf(lines).pay, lines };
   });
+}
+
+function paidMinOf({ workedMin, leaveMin, sickMin }: PricedShift): number {
+  return workedMin + leaveMin + sickMin;
 }

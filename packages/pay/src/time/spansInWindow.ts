@@ -1,32 +1,51 @@
 import type { ClockTime } from '@shiftworth/records';
+import type { DayNumber } from '../calendar/dates';
 import type { Span } from '../calendar/spans';
 import { DAY } from '../calendar/units';
-import { onWallClock, sinceMidnight } from '../calendar/zones';
+import { sinceMidnight } from '../calendar/zones';
 
-/** The same hours of every day. It may cross midnight; equal ends hold nothing. */
+/** The same hours on some days. */
 export interface TimeWindow {
-  from: ClockTime;
-  to: ClockTime;
+  /** Counted from midnight. */
+  hours: Span[];
+  opensOn: (day: DayNumber) => boolean;
 }
 
-/** The parts of the spans inside a window, as the zone's wall clock read them. */
+export const ALL_DAY: Span[] = [{ start: 0, end: DAY }];
+
+/** Hours that cross midnight are each day's two ends. Equal ends hold nothing. */
+export function hoursBetween(from: ClockTime, to: ClockTime): Span[] {
+  const start = sinceMidnight(from);
+  const end = sinceMidnight(to);
+  const hours =
+    start <= end
+      ? [{ start, end }]
+      : [
+          { start: 0, end },
+          { start, end: DAY },
+        ];
+  return hours.filter(span => span.start < span.end);
+}
+
+/** The clock readings inside a window, each judged by its own date and time. */
 export function spansInWindow(
-  spans: readonly Span[],
-  { from, to }: TimeWindow,
-  zone: string,
+  readings: readonly Span[],
+  { hours, opensOn }: TimeWindow,
 ): Span[] {
-  const opensAt = sinceMidnight(from);
-  const length = (sinceMidnight(to) - opensAt + DAY) % DAY;
   const parts: Span[] = [];
-  for (const span of onWallClock(spans, zone)) {
-    const lastOpening =
-      Math.floor((span.start - opensAt) / DAY) * DAY + opensAt;
-    for (let opening = lastOpening; opening < span.end; opening += DAY) {
-      const start = Math.max(span.start, opening);
-      const end = Math.min(span.end, opening + length);
-      if (start < end) {
-        parts.push({ start, end });
-      }
+  for (const { start, end } of readings) {
+    for (let day = Math.floor(start / DAY); day * DAY < end; day++) {
+      const midnight = day * DAY;
+      const from = start - midnight;
+      const to = end - midnight;
+      hours.forEach(open => {
+        if (open.start < to && from < open.end && opensOn(day)) {
+          parts.push({
+            start: open.start < from ? start : midnight + open.start,
+            end: to < open.end ? end : midnight + open.end,
+          });
+        }
+      });
     }
   }
   return parts;

@@ -1,19 +1,40 @@
-import type { Break, Instant, Shift } from '@shiftworth/records';
-import type { Span } from '../calendar/spans';
+import type { Break, PayRules } from '@shiftworth/records';
+import { spanOf, without, type Span } from '../calendar/spans';
+import { onWallClock, wallTimeOf } from '../calendar/zones';
 
-/** Clock-in to clock-out, or to now. Empty if the clock was set back past it. */
-export function clockedSpan({ start, end }: Shift, now: Instant): Span {
-  return { start, end: Math.max(start, end ?? now) };
+/**
+ * The clocked time less the breaks, as readings of the local clock. By real
+ * time, an hour that the clocks repeat is there twice and one they skip is
+ * missing. By the wall clock, each is there once.
+ */
+export function workedSpans(
+  clocked: Span,
+  breaks: readonly Break[],
+  zone: string,
+  { clockChange }: PayRules,
+): Span[] {
+  const pauses = breaks.map(({ start, end }) =>
+    spanOf(start, end ?? clocked.end),
+  );
+  return clockChange === 'real'
+    ? onWallClock(without([clocked], pauses), zone)
+    : without(
+        [asRead(clocked, zone)],
+        pauses.map(pause => asRead(pause, zone)),
+      );
 }
 
-/** What is left of the clocked time once the breaks are cut out. */
-export function workedSpans(clocked: Span, breaks: readonly Break[]): Span[] {
-  const spans: Span[] = [];
-  let start = clocked.start;
-  for (const pause of [...breaks].sort((a, b) => a.start - b.start)) {
-    spans.push({ start, end: Math.min(pause.start, clocked.end) });
-    start = Math.max(start, pause.start, pause.end ?? clocked.end);
-  }
-  spans.push({ start, end: clocked.end });
-  return spans.filter(span => span.start < span.end);
+/** The whole shift's length by the same clock, breaks included. */
+export function clockedMs(
+  clocked: Span,
+  zone: string,
+  { clockChange }: PayRules,
+): number {
+  const { start, end } =
+    clockChange === 'real' ? clocked : asRead(clocked, zone);
+  return end - start;
+}
+
+function asRead({ start, end }: Span, zone: string): Span {
+  return spanOf(wallTimeOf(start, zone), wallTimeOf(end, zone));
 }
