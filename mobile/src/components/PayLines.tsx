@@ -8,23 +8,25 @@ import { AmountRow } from './AmountRow';
 export function PayLines({ lines }: { lines: PayLine[] }) {
   const { t } = useTranslation();
   const format = useFormat();
+
+  function detailOf({ minutes, rate }: PayLine) {
+    const time = format.duration(minutes);
+    if (rate !== null) {
+      return t('pay.timeAtRate', { time, rate: format.rate(rate) });
+    }
+    return minutes > 0 ? time : undefined;
+  }
+
   return (
     <Column gap="md">
-      {lines.map((line, index) => {
-        const time = format.duration(line.minutes);
-        return (
-          <AmountRow
-            key={index}
-            name={format.lineName(line)}
-            detail={
-              line.rate === null
-                ? time
-                : t('pay.timeAtRate', { time, rate: format.rate(line.rate) })
-            }
-            amount={line.amount}
-          />
-        );
-      })}
+      {lines.map((line, index) => (
+        <AmountRow
+          key={index}
+          name={format.lineName(line)}
+          detail={detailOf(line)}
+          amount={line.amount}
+        />
+      ))}
     </Column>
   );
 }

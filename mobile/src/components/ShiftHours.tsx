@@ -3,17 +3,20 @@ import type { Totals } from '@shiftworth/pay';
 import { useFormat } from '../providers/FormatProvider';
 import { Readings } from './Readings';
 
-type Hours = Pick<Totals, 'workedMin' | 'breakMin' | 'otMin' | 'nightMin'>;
+type Hours = Pick<Totals, keyof Totals & `${string}Min`>;
 
-/** Time worked, with breaks, overtime and night time where there are any. */
+/** Time worked, and each other kind of time where there is any. */
 export function ShiftHours({ hours }: { hours: Hours }) {
   const { t } = useTranslation();
   const format = useFormat();
   const worked = { label: t('shift.worked'), minutes: hours.workedMin };
   const others = [
     { label: t('shift.breaks'), minutes: hours.breakMin },
+    { label: t('shift.paidBreaks'), minutes: hours.paidBreakMin },
     { label: t('shift.overtime'), minutes: hours.otMin },
     { label: t('shift.nightTime'), minutes: hours.nightMin },
+    { label: t('shift.types.leave'), minutes: hours.leaveMin },
+    { label: t('shift.types.sick'), minutes: hours.sickMin },
   ].filter(({ minutes }) => minutes > 0);
   return (
     <Readings

@@ -16,7 +16,8 @@ export function TotalsCard({ shifts }: { shifts: PricedShift[] }) {
   const [showsSplit, setShowsSplit] = useState(false);
   const split = splitByJob(useSlot(jobsSlot), shifts);
   const hasSeveralJobs = split.length > 1;
-  const { pay, workedMin, otMin, otPay } = totalsOf(shifts);
+  const { pay, workedMin, otMin, otPay, leaveMin, sickMin, extrasPay } =
+    totalsOf(shifts);
   const amount = format.money(pay);
   return (
     <Card style={styles.card}>
@@ -48,6 +49,21 @@ export function TotalsCard({ shifts }: { shifts: PricedShift[] }) {
             label={t('history.totals.overtimePay')}
             figure={format.money(otPay)}
           />
+        )}
+        {leaveMin > 0 && (
+          <Line
+            label={t('shift.types.leave')}
+            figure={format.duration(leaveMin)}
+          />
+        )}
+        {sickMin > 0 && (
+          <Line
+            label={t('shift.types.sick')}
+            figure={format.duration(sickMin)}
+          />
+        )}
+        {extrasPay > 0 && (
+          <Line label={t('shift.extras')} figure={format.money(extrasPay)} />
         )}
       </Column>
       {hasSeveralJobs &&

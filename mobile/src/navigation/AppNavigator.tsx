@@ -10,6 +10,8 @@ import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { LockSettingsScreen } from '../screens/lockSettings/LockSettingsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PayslipScreen } from '../screens/payslip/PayslipScreen';
+import { PayslipsScreen } from '../screens/payslips/PayslipsScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PdfPreviewScreen } from '../screens/pdfPreview/PdfPreviewScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
@@ -52,6 +54,8 @@ export function AppNavigator() {
             />
             <Stack.Screen name="Backup" component={BackupScreen} />
             <Stack.Screen name="Community" component={CommunityScreen} />
+            <Stack.Screen name="Payslips" component={PayslipsScreen} />
+            <Stack.Screen name="Payslip" component={PayslipScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

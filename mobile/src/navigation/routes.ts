@@ -27,6 +27,9 @@ export type AppRoutes = {
   Privacy: undefined;
   /** After a purchase it gives way to `next`, or else goes back. */
   Paywall: { next?: PremiumDestination };
+  Payslips: { jobId?: string };
+  /** The pay period that holds `date`. */
+  Payslip: { jobId: string; date: LocalDate };
   SignIn: undefined;
   DeleteAccount: undefined;
   Backup: undefined;

@@ -1,16 +1,15 @@
 import { v4 as newId } from 'uuid';
-import {
-  findShiftProblem,
-  openBreakOf,
-  wholeSecond,
-  type Break,
-  type Instant,
-  type Shift,
-} from '@shiftworth/records';
-import { Failure } from '../i18n/Failure';
+import { openBreakOf, type Instant, type Shift } from '@shiftworth/records';
 import type { RecordStore } from './core/recordStore';
-import { checkShift, fileShift } from './shiftDays';
-import { ShiftRefusal } from './ShiftRefusal';
+import {
+  begin,
+  finish,
+  momentIn,
+  notAfter,
+  reviseOpenShift,
+  withBreakEnded,
+} from './openShift';
+import { checkShift } from './shiftDays';
 import { openShiftSlot } from './slots';
 
 // Repeating an action changes nothing, which is what makes a double tap harmless.
@@ -29,18 +28,11 @@ export function clockIn(
       return;
     }
     const now = store.clock.now();
-    const shift: Shift = {
+    await begin(draft, store.clock, {
       ...details,
-      id: newId(),
       jobId,
       start: notAfter(now, at ?? now),
-      end: null,
-      zone: store.clock.zone(),
-      breaks: [],
-      updatedAt: now,
-    };
-    await checkShift(draft, shift, now);
-    draft.write(openShiftSlot, shift);
+    });
   });
 }
 
@@ -92,76 +84,47 @@ export function clockOut(
 ) {
   return store.change(async draft => {
     const open = await draft.read(openShiftSlot);
-    if (!open) {
-      return null;
-    }
-    const now = store.clock.now();
-    const end = momentIn(open, now, at);
-    const begun = open.breaks.filter(
-      pause => pause.end !== null || pause.start < end,
+    return (
+      open && finish(draft, { ...open, ...details }, store.clock.now(), at)
     );
-    const breaks = withBreakEnded(begun, end);
-    const finished: Shift = {
-      ...open,
-      ...details,
-      end,
-      breaks,
-      updatedAt: now,
-    };
-    draft.write(openShiftSlot, null);
-    await fileShift(draft, finished, now);
-    return finished;
   });
+}
+
+/** Ends an on-call shift and starts a call-out in the same instant, or the other way round. */
+export function setCalledIn(
+  store: RecordStore,
+  details: ShiftDetails,
+  calledIn: boolean,
+) {
+  return store.change(async draft => {
+    const open = await draft.read(openShiftSlot);
+    const type = calledIn ? 'normal' : 'oncall';
+    if (open && open.type !== type) {
+      const { jobId, rateId, end } = await finish(
+        draft,
+        { ...open, ...details },
+        store.clock.now(),
+      );
+      await begin(draft, store.clock, {
+        jobId,
+        rateId,
+        type,
+        note: '',
+        start: end,
+        calledIn,
+      });
+    }
+  });
+}
+
+export function setBreakPaid(store: RecordStore, paid: boolean) {
+  return reviseOpenShift(store, ({ breaks }) => ({
+    breaks: breaks.map(pause =>
+      pause.end === null ? { ...pause, paid } : pause,
+    ),
+  }));
 }
 
 export function discardOpenShift(store: RecordStore) {
   return store.change(draft => draft.write(openShiftSlot, null));
-}
-
-function reviseOpenShift(
-  store: RecordStore,
-  revise: (shift: Shift, now: Instant) => Partial<Shift>,
-) {
-  return store.change(async draft => {
-    const open = await draft.read(openShiftSlot);
-    if (!open) {
-      return;
-    }
-    const now = store.clock.now();
-    const revised = { ...open, ...revise(open, now), updatedAt: now };
-    const problem = findShiftProblem(revised, [], now);
-    if (problem) {
-      throw new ShiftRefusal(problem);
-    }
-    draft.write(openShiftSlot, revised);
-  });
-}
-
-function notAfter(now: Instant, at: Instant): Instant {
-  if (at > now) {
-    throw new Failure('validation.inFuture');
-  }
-  return wholeSecond(at);
-}
-
-/** "Now" never falls before what the shift already holds, even if the clock was set back. */
-function momentIn(
-  shift: Shift,
-  now: Instant,
-  at: Instant | undefined,
-): Instant {
-  return at === undefined
-    ? Math.max(
-        wholeSecond(now),
-        shift.start,
-        ...shift.breaks.map(({ start, end }) => end ?? start),
-      )
-    : notAfter(now, at);
-}
-
-/** A break that ends the moment it began is dropped. */
-function withBreakEnded(breaks: Break[], end: Instant): Break[] {
-  return breaks
-    .map(pause => (pause.end === null ? { ...pause, end } : pause))
-    .filter(pause => pause.end !== pause.start);
 }

@@ -8,6 +8,7 @@ import {
   nameSchema,
   type LocalDate,
 } from './fields';
+import { payrollSchema } from './payroll';
 import { payRulesSchema } from './payRules';
 
 const from = localDateSchema.nullable();
@@ -31,6 +32,7 @@ export const jobSchema = z.object({
   defaultRateId: idSchema,
   rates: z.array(rateSchema).min(1),
   rules: z.tuple([datedRulesSchema], datedRulesSchema),
+  ...payrollSchema.shape,
   archived: z.boolean(),
   createdAt: instantSchema,
 });

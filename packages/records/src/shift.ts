@@ -1,7 +1,15 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, noteSchema } from './fields';
+import {
+  amountSchema,
+  idSchema,
+  instantSchema,
+  noteSchema,
+  type Instant,
+} from './fields';
 
-export const SHIFT_TYPES = ['normal', 'night', 'oncall', 'h24'] as const;
+/** The types that Today can clock. Leave and sickness are entered in the editor. */
+export const WORK_TYPES = ['normal', 'night', 'oncall', 'h24'] as const;
+export const SHIFT_TYPES = [...WORK_TYPES, 'leave', 'sick'] as const;
 export type ShiftType = (typeof SHIFT_TYPES)[number];
 
 const breakSchema = z.object({
@@ -9,6 +17,8 @@ const breakSchema = z.object({
   start: instantSchema,
   /** Null while the break runs. */
   end: instantSchema.nullable(),
+  /** Shown, but not deducted. */
+  paid: z.boolean().optional(),
 });
 
 /** Hours and pay are not stored: editing Monday can change Friday's. */
@@ -24,12 +34,31 @@ export const shiftSchema = z.object({
   type: z.enum(SHIFT_TYPES),
   note: noteSchema,
   breaks: z.array(breakSchema),
+  tips: amountSchema.optional(),
+  bonus: amountSchema.optional(),
+  /** A distance, paid at the job's mileage rate. */
+  mileage: amountSchema.optional(),
+  /** It began as a call-out from an on-call shift. */
+  calledIn: z.boolean().optional(),
   updatedAt: instantSchema,
 });
 
 export type Break = z.infer<typeof breakSchema>;
 export type Shift = z.infer<typeof shiftSchema>;
 
+export interface FinishedBreak extends Break {
+  end: Instant;
+}
+
+export interface FinishedShift extends Shift {
+  end: Instant;
+  breaks: FinishedBreak[];
+}
+
 export function openBreakOf(shift: Shift): Break | undefined {
   return shift.breaks.find(({ end }) => end === null);
+}
+
+export function isAbsence(type: ShiftType): type is 'leave' | 'sick' {
+  return type === 'leave' || type === 'sick';
 }

@@ -11,6 +11,7 @@ import jobs from './jobs.json';
 import lock from './lock.json';
 import onboarding from './onboarding.json';
 import pay from './pay.json';
+import payslip from './payslip.json';
 import premium from './premium.json';
 import report from './report.json';
 import settings from './settings.json';
@@ -36,6 +37,7 @@ export const en = {
   lock,
   onboarding,
   pay,
+  payslip,
   premium,
   report,
   settings,

@@ -14,8 +14,11 @@ export function payFormats(
 ) {
   return {
     /** Night ×1.25 */
-    lineName({ kind, multiplier }: Pick<PayLine, 'kind' | 'multiplier'>) {
-      const name = t(`pay.lines.${kind}`);
+    lineName({
+      kind,
+      multiplier,
+      name = t(`pay.lines.${kind}`),
+    }: Pick<PayLine, 'kind' | 'multiplier' | 'name'>) {
       return multiplier === null
         ? name
         : t('pay.multiplied', { name, multiplier: number(multiplier) });

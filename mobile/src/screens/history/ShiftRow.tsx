@@ -81,7 +81,9 @@ function useRowTexts(priced: PricedShift, jobName: string | undefined) {
   const times = format.shiftTimes(shift);
   const daysLater = count > 0 && t('history.row.daysLater', { count });
   const endsLater = count > 0 && t('history.row.endsLater', { count });
-  const worked = format.duration(priced.workedMin);
+  const worked = format.duration(
+    priced.workedMin + priced.leaveMin + priced.sickMin,
+  );
   const type = shift.type !== 'normal' && t(`shift.types.${shift.type}`);
   const overtime =
     Math.round(otMin) > 0 &&

@@ -10,6 +10,7 @@ import {
   Row,
   SegmentsField,
   SideBySide,
+  SwitchRow,
 } from '../../ui';
 import { momentsDuring } from './form/moments';
 import type { BreakForm, ShiftSpan } from './form/shiftForm';
@@ -65,6 +66,11 @@ export function BreakFields({
         />
       </Row>
       {error !== undefined && <ProblemText text={error} />}
+      <SwitchRow
+        title={t('editor.breaks.paid', { number })}
+        value={value.paid ?? false}
+        onChange={paid => onChange({ ...value, paid })}
+      />
       {days.length > 1 && (
         <SegmentsField
           label={t('editor.breaks.day', { number })}

@@ -2,11 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
+import type { FinishedShift } from '@shiftworth/records';
 import { useField } from '../../hooks/useField';
 import { Button, Column } from '../../ui';
 import { BreakFields } from './BreakFields';
 import { proposeBreak } from './form/proposeBreak';
-import type { FinishedShift, ShiftForm } from './form/shiftForm';
+import type { ShiftForm } from './form/shiftForm';
 import type { WordedProblem } from './useShiftPreview';
 
 interface Props {

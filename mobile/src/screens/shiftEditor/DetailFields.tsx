@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SHIFT_TYPES } from '@shiftworth/records';
+import { isAbsence, SHIFT_TYPES } from '@shiftworth/records';
 import { useField } from '../../hooks/useField';
 import { SelectField, TextField } from '../../ui';
 import type { ShiftForm } from './form/shiftForm';
@@ -8,10 +8,12 @@ import type { ShiftForm } from './form/shiftForm';
 export function DetailFields() {
   const { t } = useTranslation();
   const { control } = useFormContext<ShiftForm>();
+  const type = useField(control, 'type');
   return (
     <>
       <SelectField
-        {...useField(control, 'type')}
+        {...type}
+        hint={isAbsence(type.value) ? t('editor.absenceHint') : undefined}
         label={t('shift.type')}
         options={SHIFT_TYPES.map(value => ({
           value,

@@ -9,6 +9,7 @@ import { ShiftTimeline } from '../../components/ShiftTimeline';
 import { Banner, Card, IconButton, Screen, Section } from '../../ui';
 import { BreakList } from './BreakList';
 import { DetailFields } from './DetailFields';
+import { ExtraFields } from './ExtraFields';
 import type { ShiftForm } from './form/shiftForm';
 import type { Subject } from './form/shiftFromForm';
 import { JobFields } from './JobFields';
@@ -65,6 +66,7 @@ export function ShiftEditor({ initial, subject }: Props) {
         </Card>
         <BreakList shift={shift} problem={problem} />
         <DetailFields />
+        {job && <ExtraFields job={job} />}
         {priced && (
           <Section title={t('editor.pay')}>
             <Card>

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { openBreakOf, type Shift } from '@shiftworth/records';
-import { Button, SideBySide } from '../../ui';
+import { Button, Column, SideBySide } from '../../ui';
 import type { Punch } from './useTimeClock';
 
 const DOUBLE_TAP_MS = 500;
@@ -11,9 +12,10 @@ const DOUBLE_TAP_MS = 500;
 interface Props {
   openShift: Shift | null;
   onPunch(punch: Punch): void;
+  onCalledIn(calledIn: boolean): void;
 }
 
-export function ClockButtons({ openShift, onPunch }: Props) {
+export function ClockButtons({ openShift, onPunch, onCalledIn }: Props) {
   const { t } = useTranslation();
   // The buttons swap under the thumb, so a double tap would hit the next action.
   const [resting, setResting] = useState(false);
@@ -26,13 +28,23 @@ export function ClockButtons({ openShift, onPunch }: Props) {
     return () => clearTimeout(timer);
   }, [resting]);
 
-  const press = (punch: Punch) => () => {
+  const once = (action: () => void) => () => {
     setResting(true);
-    onPunch(punch);
+    action();
   };
+  const press = (punch: Punch) => once(() => onPunch(punch));
+  const isOnCall = openShift?.type === 'oncall';
 
   return (
-    <View collapsable={false} style={resting && styles.resting}>
+    <Column gap="sm" collapsable={false} style={resting && styles.resting}>
+      {(isOnCall || openShift?.calledIn) && (
+        <Button
+          look="soft"
+          glyph={PhoneCall}
+          label={t(isOnCall ? 'today.calledIn' : 'today.backOnCall')}
+          onPress={once(() => onCalledIn(isOnCall))}
+        />
+      )}
       {openShift ? (
         <SideBySide>
           {openBreakOf(openShift) ? (
@@ -64,7 +76,7 @@ export function ClockButtons({ openShift, onPunch }: Props) {
           onPress={press('start')}
         />
       )}
-    </View>
+    </Column>
   );
 }
 

@@ -10,6 +10,7 @@ import type { Punch } from './useTimeClock';
 interface Props {
   openShift: Shift | null;
   onAskWhen(punch: Punch): void;
+  onBreakPaid(paid: boolean): void;
   onDiscard(): void;
 }
 
@@ -23,10 +24,16 @@ function backdatable(openShift: Shift | null): Punch[] {
 }
 
 /** For taps that were forgotten or made by mistake. */
-export function Corrections({ openShift, onAskWhen, onDiscard }: Props) {
+export function Corrections({
+  openShift,
+  onAskWhen,
+  onBreakPaid,
+  onDiscard,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const pause = openShift && openBreakOf(openShift);
 
   async function confirmDiscard() {
     const agreed = await confirm({
@@ -42,6 +49,13 @@ export function Corrections({ openShift, onAskWhen, onDiscard }: Props) {
 
   return (
     <ChipStrip>
+      {pause && (
+        <Chip
+          label={t('today.paidBreak')}
+          selected={pause.paid ?? false}
+          onPress={() => onBreakPaid(!pause.paid)}
+        />
+      )}
       {backdatable(openShift).map(punch => (
         <Chip
           key={punch}

@@ -12,7 +12,7 @@ import { ClockStatus } from './ClockStatus';
 import { RunningFigures } from './RunningFigures';
 import { useEarnings } from './useEarnings';
 
-/** The only part of Today that redraws each second. */
+/** It keeps its own time, so that the tick redraws these figures and not the whole of Today. */
 export function LiveFigures({
   job,
   openShift,
@@ -53,7 +53,7 @@ export function LiveFigures({
             )}
           />
         )}
-        {open && rate && <RunningFigures open={open} rate={rate} />}
+        {open && rate && <RunningFigures open={open} rate={rate} now={now} />}
       </Card>
       <SideBySide>
         {open ? (

@@ -1,18 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import type { CurrentRate, PricedShift } from '@shiftworth/pay';
+import { MINUTE, type CurrentRate, type PricedShift } from '@shiftworth/pay';
+import type { Instant } from '@shiftworth/records';
 import { Readings } from '../../components/Readings';
 import { useFormat } from '../../providers/FormatProvider';
 import { Badge, Column, Meter, Row, Text } from '../../ui';
 
-/** The rate in force, the running times, and the way to overtime. */
-export function RunningFigures({
-  open,
-  rate,
-}: {
+interface Props {
   open: PricedShift;
   rate: CurrentRate;
-}) {
+  now: Instant;
+}
+
+/** The rate in force, the running times, and the way to overtime. */
+export function RunningFigures({ open, rate, now }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -31,11 +32,13 @@ export function RunningFigures({
         readings={[
           {
             label: t('today.elapsed'),
-            figure: format.stopwatch(open.workedMin + open.breakMin),
+            figure: format.stopwatch(
+              Math.max(0, now - open.shift.start) / MINUTE,
+            ),
           },
           {
             label: t('today.breakTime'),
-            figure: format.stopwatch(open.breakMin),
+            figure: format.stopwatch(open.breakMin + open.paidBreakMin),
           },
           {
             label: t('shift.worked'),

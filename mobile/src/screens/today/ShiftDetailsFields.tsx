@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LIMITS, noteSchema, SHIFT_TYPES, type Job } from '@shiftworth/records';
+import { LIMITS, noteSchema, WORK_TYPES, type Job } from '@shiftworth/records';
 import { RateField } from '../../components/RateField';
 import { useToday } from '../../hooks/useNow';
 import type { ShiftDetails } from '../../store/clockActions';
@@ -18,7 +18,7 @@ export function ShiftDetailsFields({ job, details, onChange }: Props) {
     <>
       <SegmentsField
         label={t('shift.type')}
-        options={SHIFT_TYPES.map(value => ({
+        options={WORK_TYPES.map(value => ({
           value,
           label: t(`shift.types.${value}`),
         }))}

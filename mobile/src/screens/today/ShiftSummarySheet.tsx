@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { localDateOf, priceAsEarned } from '@shiftworth/pay';
 import type { Shift } from '@shiftworth/records';
@@ -10,7 +11,7 @@ import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { jobsSlot } from '../../store/slots';
-import { Button, Card, Sheet } from '../../ui';
+import { Button, Card, Sheet, SideBySide } from '../../ui';
 
 export function ShiftSummarySheet({
   shift,
@@ -20,6 +21,7 @@ export function ShiftSummarySheet({
   onClose(): void;
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const { clock } = useServices();
   const jobs = useSlot(jobsSlot);
@@ -28,6 +30,12 @@ export function ShiftSummarySheet({
   const priced = priceAsEarned(jobs, shifts, clock.now()).find(
     each => each.shift.id === shift.id,
   );
+
+  function edit() {
+    onClose();
+    navigation.navigate('ShiftEditor', { shift });
+  }
+
   return (
     <Sheet title={t('today.summary.title')} onClose={onClose}>
       <FailureBanner error={error} />
@@ -43,7 +51,10 @@ export function ShiftSummarySheet({
           </Card>
         </>
       )}
-      <Button label={t('ui.done')} onPress={onClose} />
+      <SideBySide>
+        <Button look="soft" label={t('today.summary.edit')} onPress={edit} />
+        <Button label={t('ui.done')} onPress={onClose} />
+      </SideBySide>
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { EarlierSheet } from './EarlierSheet';
 import { ForgottenBanner } from './ForgottenBanner';
 import { JobSwitcher } from './JobSwitcher';
 import { LiveFigures } from './LiveFigures';
+import { PayPeriodRow } from './PayPeriodRow';
 import { ShiftDetailsFields } from './ShiftDetailsFields';
 import { ShiftSummarySheet } from './ShiftSummarySheet';
 import { useTimeClock } from './useTimeClock';
@@ -45,7 +46,13 @@ function TimeClock({ job }: { job: Job }) {
   return (
     <Screen
       title={t('today.title')}
-      footer={<ClockButtons openShift={openShift} onPunch={clock.punch} />}
+      footer={
+        <ClockButtons
+          openShift={openShift}
+          onPunch={clock.punch}
+          onCalledIn={clock.setCalledIn}
+        />
+      }
     >
       {openShift && (
         <ForgottenBanner
@@ -58,8 +65,10 @@ function TimeClock({ job }: { job: Job }) {
       <Corrections
         openShift={openShift}
         onAskWhen={clock.askWhen}
+        onBreakPaid={clock.setBreakPaid}
         onDiscard={clock.discard}
       />
+      <PayPeriodRow job={job} />
       <ShiftDetailsFields
         job={job}
         details={clock.details}

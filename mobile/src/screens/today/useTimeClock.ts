@@ -10,6 +10,8 @@ import {
   discardOpenShift,
   endBreak,
   moveClockIn,
+  setBreakPaid,
+  setCalledIn,
   startBreak,
 } from '../../store/clockActions';
 import { ShiftRefusal } from '../../store/ShiftRefusal';
@@ -82,6 +84,9 @@ export function useTimeClock(job: Job) {
     punch: (punch: Punch) => attempt(() => punchOrAskWhen(punch)),
     punchAt,
     discard: () => attempt(() => discardOpenShift(store).then(resetDetails)),
+    setCalledIn: (calledIn: boolean) =>
+      attempt(() => setCalledIn(store, details, calledIn).then(resetDetails)),
+    setBreakPaid: (paid: boolean) => attempt(() => setBreakPaid(store, paid)),
     question,
     askWhen: (punch: Punch) => setQuestion({ punch }),
     dropQuestion: () => setQuestion(undefined),

@@ -23,9 +23,18 @@ export function addMonths(date: LocalDate, months: number): LocalDate {
   const start = new Date(date);
   const year = start.getUTCFullYear();
   const month = start.getUTCMonth() + months;
-  const sameDay = Date.UTC(year, month, start.getUTCDate());
-  const lastDay = Date.UTC(year, month + 1, 0);
-  return dateOfDay(Math.min(sameDay, lastDay) / DAY);
+  return dateOfDay(dayInMonth(year, month, start.getUTCDate()));
+}
+
+/** January is 0, and months may overflow the year. A day that the month lacks becomes its last. */
+export function dayInMonth(
+  year: number,
+  month: number,
+  day: number,
+): DayNumber {
+  return (
+    Math.min(Date.UTC(year, month, day), Date.UTC(year, month + 1, 0)) / DAY
+  );
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {

@@ -1,5 +1,5 @@
 import type { DateRange, LocalDate, PaySchedule } from '@shiftworth/records';
-import { addDays, addMonths, dayNumberOf } from '../calendar/dates';
+import { dayInMonth, dayNumberOf } from '../calendar/dates';
 import { daysFrom, firstDayOfCycle } from '../calendar/periods';
 
 const DAYS_IN = { weekly: 7, fortnightly: 14, fourWeekly: 28 };
@@ -32,13 +32,13 @@ export function payPeriodOf(
 }
 
 function periodStartingOn(daysOfMonth: number[], date: LocalDate): DateRange {
+  const today = dayNumberOf(date);
+  const year = Number(date.slice(0, 4));
   const month = Number(date.slice(5, 7)) - 1;
-  // Counted from January, which has every day, so the 31st outlives February.
-  const january = `${date.slice(0, 4)}-01-01`;
-  const starts = [month - 1, month, month + 1].flatMap(months =>
-    daysOfMonth.map(day => addMonths(addDays(january, day - 1), months)),
+  const starts = [month - 1, month, month + 1].flatMap(nearby =>
+    daysOfMonth.map(day => dayInMonth(year, nearby, day)),
   );
-  const from = starts.reduce((last, start) => (start <= date ? start : last));
-  const next = starts.reduce((first, start) => (first > date ? first : start));
-  return { from, to: addDays(next, -1) };
+  const first = Math.max(...starts.filter(start => start <= today));
+  const next = Math.min(...starts.filter(start => start > today));
+  return daysFrom(first, next - first);
 }

@@ -6,8 +6,19 @@ import {
 } from '@shiftworth/records';
 import { dayNumberOf, daysBetween } from '../calendar/dates';
 import { firstDayOfWeek, periodOf } from '../calendar/periods';
+import { payPeriodOf } from '../payroll/payPeriodOf';
 import { sumOf } from '../sumOf';
 import { splitAtRuleChanges } from './splitAtRuleChanges';
+
+const TIMES_A_YEAR = {
+  week: 52,
+  month: 12,
+  weekly: 52,
+  fortnightly: 26,
+  fourWeekly: 13,
+  twiceMonthly: 24,
+  monthly: 12,
+};
 
 /** The days that share one salary share a key. Null if the job had none then. */
 export function salaryKeyOf(job: Job, date: LocalDate): string | null {
@@ -15,15 +26,20 @@ export function salaryKeyOf(job: Job, date: LocalDate): string | null {
   if (rateType !== 'fixed') {
     return null;
   }
+  if (job.paySchedule) {
+    return payPeriodOf(job.paySchedule, date).from;
+  }
   return fixedPeriod === 'month'
     ? date.slice(0, 7)
     : String(firstDayOfWeek(dayNumberOf(date), weekStartsOn));
 }
 
-/** The week or month that a salaried day is paid in. */
+/** The pay period that a salaried day is paid in, or else its week or month. */
 export function salaryPeriodOf(job: Job, date: LocalDate): DateRange {
   const { fixedPeriod, weekStartsOn } = inForce(job.rules, date);
-  return periodOf(fixedPeriod, date, weekStartsOn);
+  return job.paySchedule
+    ? payPeriodOf(job.paySchedule, date)
+    : periodOf(fixedPeriod, date, weekStartsOn);
 }
 
 /** The salary for that period. A change within it counts by calendar days. */
@@ -34,7 +50,11 @@ export function periodSalaryOf(job: Job, date: LocalDate): number {
     ({ from }) => salaryKeyOf(job, from) === key,
   );
   return sumOf(parts, part => {
-    const amount = inForce(job.rules, part.from).fixedAmount ?? 0;
+    const { fixedAmount, fixedPeriod } = inForce(job.rules, part.from);
+    const paidEvery = job.paySchedule?.frequency ?? fixedPeriod;
+    const amount =
+      (fixedAmount ?? 0) *
+      (TIMES_A_YEAR[fixedPeriod] / TIMES_A_YEAR[paidEvery]);
     return amount * (dayCountOf(part) / dayCountOf(period));
   });
 }

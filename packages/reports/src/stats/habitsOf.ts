@@ -6,7 +6,7 @@ import {
   weekdayOf,
   type PricedShift,
 } from '@shiftworth/pay';
-import { WEEKDAYS, type ClockTime } from '@shiftworth/records';
+import { isAbsence, WEEKDAYS, type ClockTime } from '@shiftworth/records';
 import { FULL_TURN, startAngleOf } from './startAngleOf';
 
 interface Habits {
@@ -20,7 +20,8 @@ interface Habits {
 /** On a scale from 0, evenly spread, to 1, always the same time. */
 const LEAST_CONCENTRATION = 0.2;
 
-export function habitsOf(priced: readonly PricedShift[]): Habits | null {
+export function habitsOf(shifts: readonly PricedShift[]): Habits | null {
+  const priced = shifts.filter(({ shift }) => !isAbsence(shift.type));
   if (priced.length === 0) {
     return null;
   }

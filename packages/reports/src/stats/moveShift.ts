@@ -7,6 +7,8 @@ export function moveShift(shift: Shift, start: Instant): Shift {
   return {
     ...shift,
     id: `${shift.id}@${start}`,
+    // Tips and mileage come with the work, but a bonus is not to be counted on.
+    bonus: undefined,
     start,
     end: moved(shift.end),
     breaks: shift.breaks.map(pause => ({

@@ -66,12 +66,13 @@ function averageWeekOf(job: Job, finished: readonly Shift[], today: LocalDate) {
   if (priced.length === 0) {
     return null;
   }
-  const { workedMin, otMin, pay } = totalsOf(priced);
+  const { workedMin, leaveMin, sickMin, otMin, pay, extrasPay } =
+    totalsOf(priced);
   return {
-    hours: workedMin / 60 / weeks,
+    hours: (workedMin + leaveMin + sickMin) / 60 / weeks,
     overtime: otMin / 60 / weeks,
     pay:
-      (pay - salaryIn(priced)) / weeks +
+      (pay - extrasPay - salaryIn(priced)) / weeks +
       weeklySalaryOf(inForce(job.rules, today)),
   };
 }

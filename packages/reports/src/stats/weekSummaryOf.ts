@@ -9,6 +9,7 @@ import {
 } from '@shiftworth/pay';
 import {
   inForce,
+  isAbsence,
   LIMITS,
   RATE_TYPES,
   type DateRange,
@@ -41,15 +42,15 @@ export function weekSummaryOf(
   week: DateRange,
 ): WeekSummary | null {
   // As earned, or a month's whole salary would fall on its first logged week.
-  const priced = priceAsEarned(jobs, finished, 0).filter(({ date }) =>
-    isWithin(date, week),
+  const priced = priceAsEarned(jobs, finished, 0).filter(
+    ({ date, shift }) => isWithin(date, week) && !isAbsence(shift.type),
   );
-  const { workedMin, pay } = totalsOf(priced);
+  const { workedMin, pay, extrasPay } = totalsOf(priced);
   const hours = Number((workedMin / 60).toFixed(DECIMALS));
   if (hours === 0) {
     return null;
   }
-  const hourlyPay = roundMoney((pay * 60) / workedMin, DECIMALS);
+  const hourlyPay = roundMoney(((pay - extrasPay) * 60) / workedMin, DECIMALS);
   return {
     // Shifts of different jobs may overlap.
     hours: Math.min(hours, HOURS_A_WEEK),

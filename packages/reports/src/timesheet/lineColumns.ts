@@ -11,7 +11,7 @@ export function lineColumns({ lineName }: Wording): ColumnOf<PayLine>[] {
       label: 'hours',
       width: 12,
       isFigure: true,
-      cell: ({ minutes }) => hoursCell(minutes),
+      cell: ({ minutes }) => (minutes > 0 ? hoursCell(minutes) : BLANK),
     },
     {
       label: 'rate',

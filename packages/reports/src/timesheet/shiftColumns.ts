@@ -55,6 +55,8 @@ export function shiftColumns(
     hours('hours', 'workedMin'),
     hours('overtime', 'otMin'),
     hours('night', 'nightMin'),
+    ...(totals.leaveMin > 0 ? [hours('leave', 'leaveMin')] : []),
+    ...(totals.sickMin > 0 ? [hours('sick', 'sickMin')] : []),
     {
       label: 'rate',
       width: 10,

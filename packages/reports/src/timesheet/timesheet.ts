@@ -67,6 +67,8 @@ export type Label =
   | 'worked'
   | 'overtime'
   | 'night'
+  | 'leave'
+  | 'sick'
   | 'rate'
   | 'pay'
   | 'note'

@@ -1,5 +1,10 @@
 import { clockTimeOf, HOUR, localDateOf } from '@shiftworth/pay';
-import type { Break, ClockTime, Instant } from '@shiftworth/records';
+import type {
+  Break,
+  ClockTime,
+  Instant,
+  FinishedBreak,
+} from '@shiftworth/records';
 import {
   momentOn,
   momentsDuring,
@@ -7,7 +12,7 @@ import {
   nextMoment,
   withinItsMinute,
 } from './moments';
-import type { BreakForm, FinishedBreak, ShiftSpan } from './shiftForm';
+import type { BreakForm, ShiftSpan } from './shiftForm';
 
 /** An end that would make a longer break than this overnight was typed back to front. */
 const LONGEST_OVERNIGHT_BREAK_MS = 12 * HOUR;
@@ -23,17 +28,19 @@ export function breaksFromForm(
     const start = startOf(form, shift, saved);
     return {
       id: form.id,
+      paid: form.paid,
       start,
       end: endOf(form.end, start, shift.zone, saved),
       keepsStart: saved && clockTimeOf(saved.start, shift.zone) === form.start,
     };
   });
   return placed
-    .map(({ id, start, end, keepsStart }) => {
+    .map(({ id, paid, start, end, keepsStart }) => {
       const others = keepsStart ? [] : placed.filter(other => other.id !== id);
       const edges = [shift.start, ...others.map(other => other.end)];
       return {
         id,
+        paid,
         start: Math.max(...withinItsMinute(start, edges)),
         end: Math.min(...withinItsMinute(end, [shift.end])),
       };

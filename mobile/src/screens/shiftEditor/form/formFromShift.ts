@@ -14,6 +14,9 @@ export function formFromShift(shift: Shift): ShiftForm {
     rateId,
     type,
     note,
+    tips: shift.tips ?? null,
+    bonus: shift.bonus ?? null,
+    mileage: shift.mileage ?? null,
     date: localDateOf(start, zone),
     start: clockTimeOf(start, zone),
     end: endTime,
@@ -28,6 +31,7 @@ export function formFromBreak(pause: Break, shift: ShiftSpan): BreakForm {
   const start = clockTimeOf(pause.start, shift.zone);
   return {
     id: pause.id,
+    paid: pause.paid,
     start,
     end: clockTimeOf(pause.end ?? shift.end, shift.zone),
     onLaterDay:

@@ -35,6 +35,9 @@ export async function proposeShift(
     end: '17:00',
     extraDay: false,
     breaks: [],
+    tips: null,
+    bonus: null,
+    mileage: null,
   };
   const last = await latestShift(store);
   if (!last) {

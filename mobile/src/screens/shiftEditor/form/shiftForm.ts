@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import {
+  amountSchema,
   clockTimeSchema,
   idSchema,
   localDateSchema,
   shiftSchema,
-  type Break,
-  type Instant,
-  type Shift,
+  type FinishedShift,
 } from '@shiftworth/records';
 
 const breakFormSchema = z.object({
@@ -15,6 +14,7 @@ const breakFormSchema = z.object({
   end: clockTimeSchema,
   /** A shift of over 24 hours can pass the break's start twice. */
   onLaterDay: z.boolean(),
+  paid: z.boolean().optional(),
 });
 
 /** A shift as the wall clock shows it. Rules that span fields are `findShiftProblem`'s. */
@@ -27,18 +27,12 @@ export const shiftFormSchema = shiftSchema
     /** The shift ends a day after the clock first shows its end time. */
     extraDay: z.boolean(),
     breaks: z.array(breakFormSchema),
+    tips: amountSchema.nullable(),
+    bonus: amountSchema.nullable(),
+    mileage: amountSchema.nullable(),
   });
 
 export type BreakForm = z.infer<typeof breakFormSchema>;
 export type ShiftForm = z.infer<typeof shiftFormSchema>;
-
-export interface FinishedBreak extends Break {
-  end: Instant;
-}
-
-export interface FinishedShift extends Shift {
-  end: Instant;
-  breaks: FinishedBreak[];
-}
 
 export type ShiftSpan = Pick<FinishedShift, 'start' | 'end' | 'zone'>;

@@ -1,8 +1,8 @@
 import { addDays, localDateOf } from '@shiftworth/pay';
-import type { Instant, Shift } from '@shiftworth/records';
+import type { Instant, Shift, FinishedShift } from '@shiftworth/records';
 import { breaksFromForm } from './breaksFromForm';
 import { momentOn, nextMoment, withinItsMinute } from './moments';
-import type { FinishedShift, ShiftForm } from './shiftForm';
+import type { ShiftForm } from './shiftForm';
 
 /** The shift that a form stands for. */
 export interface Subject {
@@ -35,6 +35,9 @@ export function shiftFromForm(
     rateId,
     type,
     note,
+    tips: form.tips ?? undefined,
+    bonus: form.bonus ?? undefined,
+    mileage: form.mileage ?? undefined,
     breaks: breaksFromForm(form.breaks, span, saved?.breaks ?? []),
     // The store stamps the time of the save.
     updatedAt: saved?.updatedAt ?? 0,

@@ -1,0 +1,120 @@
+import { v4 as newId } from 'uuid';
+import { localDateOf } from '@shiftworth/pay';
+import {
+  findShiftProblem,
+  inForce,
+  wholeSecond,
+  withAutomaticBreak,
+  type Break,
+  type FinishedBreak,
+  type FinishedShift,
+  type Instant,
+  type Shift,
+} from '@shiftworth/records';
+import { Failure } from '../i18n/Failure';
+import type { Clock } from '../services/clock';
+import type { Draft } from './core/draft';
+import type { RecordStore } from './core/recordStore';
+import { checkShift, fileShift } from './shiftDays';
+import { ShiftRefusal } from './ShiftRefusal';
+import { jobsSlot, openShiftSlot } from './slots';
+
+// The steps that the clock actions are made of.
+
+type Opening = Omit<Shift, 'id' | 'end' | 'zone' | 'breaks' | 'updatedAt'>;
+
+export async function begin(
+  draft: Draft,
+  clock: Clock,
+  opening: Opening,
+): Promise<void> {
+  const now = clock.now();
+  const shift = {
+    ...opening,
+    id: newId(),
+    end: null,
+    zone: clock.zone(),
+    breaks: [],
+    updatedAt: now,
+  };
+  await checkShift(draft, shift, now);
+  draft.write(openShiftSlot, shift);
+}
+
+export async function finish(
+  draft: Draft,
+  open: Shift,
+  now: Instant,
+  at?: Instant,
+): Promise<FinishedShift> {
+  const end = momentIn(open, now, at);
+  const begun = open.breaks.filter(
+    pause => pause.end !== null || pause.start < end,
+  );
+  const clocked = {
+    ...open,
+    end,
+    breaks: withBreakEnded(begun, end),
+    updatedAt: now,
+  };
+
+  const job = (await draft.read(jobsSlot)).find(({ id }) => id === open.jobId);
+  const rules = job && inForce(job.rules, localDateOf(open.start, open.zone));
+  const finished = withAutomaticBreak(
+    clocked,
+    rules?.autoBreak ?? null,
+    newId(),
+  );
+
+  draft.write(openShiftSlot, null);
+  await fileShift(draft, finished, now);
+  return finished;
+}
+
+export function reviseOpenShift(
+  store: RecordStore,
+  revise: (shift: Shift, now: Instant) => Partial<Shift>,
+) {
+  return store.change(async draft => {
+    const open = await draft.read(openShiftSlot);
+    if (!open) {
+      return;
+    }
+    const now = store.clock.now();
+    const revised = { ...open, ...revise(open, now), updatedAt: now };
+    const problem = findShiftProblem(revised, [], now);
+    if (problem) {
+      throw new ShiftRefusal(problem);
+    }
+    draft.write(openShiftSlot, revised);
+  });
+}
+
+export function notAfter(now: Instant, at: Instant): Instant {
+  if (at > now) {
+    throw new Failure('validation.inFuture');
+  }
+  return wholeSecond(at);
+}
+
+/** "Now" never falls before what the shift already holds, even if the clock was set back. */
+export function momentIn(
+  shift: Shift,
+  now: Instant,
+  at: Instant | undefined,
+): Instant {
+  return at === undefined
+    ? Math.max(
+        wholeSecond(now),
+        shift.start,
+        ...shift.breaks.map(({ start, end }) => end ?? start),
+      )
+    : notAfter(now, at);
+}
+
+/** A break that ends the moment it began is dropped. */
+export function withBreakEnded(breaks: Break[], end: Instant): FinishedBreak[] {
+  return breaks
+    .map(pause => ({ ...pause, end: pause.end ?? end }))
+    .filter(pause => pause.end !== pause.start);
+}
