@@ -12,8 +12,16 @@ import type { Slot, SlotReader } from './core/slot';
 import { ShiftRefusal } from './ShiftRefusal';
 import { openShiftSlot, shiftDaySlot, shiftIndexSlot } from './slots';
 
-function storageDayOf(instant: Instant): LocalDate {
+export function storageDayOf(instant: Instant): LocalDate {
   return localDateOf(instant, 'UTC');
+}
+
+/** The storage days on which a shift that overlaps this one could start. */
+export function daysAround({ start }: Shift): LocalDate[] {
+  return datesIn({
+    from: storageDayOf(start - LONGEST_SHIFT_MS),
+    to: storageDayOf(start + LONGEST_SHIFT_MS),
+  });
 }
 
 /** The slots that hold every shift of these local days, whatever its time zone. */
@@ -29,11 +37,9 @@ export async function checkShift(
   shift: Shift,
   now: Instant,
 ): Promise<void> {
-  const daysInReach = datesIn({
-    from: storageDayOf(shift.start - LONGEST_SHIFT_MS),
-    to: storageDayOf(shift.start + LONGEST_SHIFT_MS),
-  });
-  const finished = (await reader.readAll(daysInReach.map(shiftDaySlot))).flat();
+  const finished = (
+    await reader.readAll(daysAround(shift).map(shiftDaySlot))
+  ).flat();
   const open = await reader.read(openShiftSlot);
   const problem = findShiftProblem(
     shift,
@@ -45,45 +51,68 @@ export async function checkShift(
   }
 }
 
-/** The one way a new or edited shift gets into storage. */
+/** With `fileShifts`, the only way a new or edited shift gets into storage. */
 export async function fileShift(
   draft: Draft,
   shift: Shift,
   now: Instant,
 ): Promise<void> {
   await checkShift(draft, shift, now);
-  const day = storageDayOf(shift.start);
-  await draft.update(shiftDaySlot(day), shifts => [...shifts, shift]);
-  await draft.update(shiftIndexSlot, ({ days, countByJob }) => ({
-    days: {
-      from: days && days.from < day ? days.from : day,
-      to: days && days.to > day ? days.to : day,
-    },
-    countByJob: {
-      ...countByJob,
-      [shift.jobId]: (countByJob[shift.jobId] ?? 0) + 1,
-    },
-  }));
+  await addToDays(draft, [shift]);
+}
+
+/** Files many new shifts under the same rules, without a read and a write for each. */
+export async function fileShifts(
+  draft: Draft,
+  shifts: Shift[],
+  now: Instant,
+): Promise<void> {
+  const open = await draft.read(openShiftSlot);
+  const added = new Set(shifts);
+  const inOrder = (await readAllShifts(draft))
+    .concat(shifts)
+    .sort((a, b) => a.start - b.start);
+  for (const ofJob of grouped(inOrder, ({ jobId }) => jobId).values()) {
+    ofJob.forEach((shift, at) => {
+      // In order of start, any overlap shows between two that are next to each other.
+      const neighbours = [ofJob[at - 1], ofJob[at + 1], open].flatMap(
+        other => other ?? [],
+      );
+      const problem =
+        added.has(shift) && findShiftProblem(shift, neighbours, now);
+      if (problem) {
+        throw new ShiftRefusal(problem);
+      }
+    });
+  }
+  await addToDays(draft, shifts);
 }
 
 /** Takes a finished shift out of storage. Does nothing if it is not there. */
-export async function unfileShift(draft: Draft, shift: Shift): Promise<void> {
-  const slot = shiftDaySlot(storageDayOf(shift.start));
-  const shifts = await draft.read(slot);
-  const stored = shifts.find(({ id }) => id === shift.id);
-  if (!stored) {
+export function unfileShift(draft: Draft, shift: Shift): Promise<void> {
+  return unfileShifts(draft, [shift]);
+}
+
+export async function unfileShifts(
+  draft: Draft,
+  shifts: Shift[],
+): Promise<void> {
+  const ids = new Set(shifts.map(({ id }) => id));
+  const slots = [...byStorageDay(shifts).keys()].map(shiftDaySlot);
+  const stored = await draft.readAll(slots);
+  const removed = stored.flat().filter(({ id }) => ids.has(id));
+  if (removed.length === 0) {
     return;
   }
-  draft.write(
-    slot,
-    shifts.filter(other => other !== stored),
+  slots.forEach((slot, at) =>
+    draft.write(
+      slot,
+      (stored[at] ?? []).filter(({ id }) => !ids.has(id)),
+    ),
   );
   await draft.update(shiftIndexSlot, ({ days, countByJob }) => ({
     days,
-    countByJob: {
-      ...countByJob,
-      [stored.jobId]: (countByJob[stored.jobId] ?? 1) - 1,
-    },
+    countByJob: recounted(countByJob, removed, -1),
   }));
 }
 
@@ -102,18 +131,50 @@ export async function replaceAllShifts(
   for (const { start } of await readAllShifts(draft)) {
     draft.write(shiftDaySlot(storageDayOf(start)), []);
   }
-  const byDay = new Map<LocalDate, Shift[]>();
-  const countByJob: Record<string, number> = {};
-  for (const shift of shifts) {
-    const day = storageDayOf(shift.start);
-    byDay.set(day, [...(byDay.get(day) ?? []), shift]);
-    countByJob[shift.jobId] = (countByJob[shift.jobId] ?? 0) + 1;
-  }
-  byDay.forEach((ofDay, day) => draft.write(shiftDaySlot(day), ofDay));
-  const dates = [...byDay.keys()].sort();
-  const [from, to] = [dates[0], dates[dates.length - 1]];
-  draft.write(shiftIndexSlot, {
-    days: from && to ? { from, to } : null,
-    countByJob,
+  draft.write(shiftIndexSlot, shiftIndexSlot.empty);
+  await addToDays(draft, shifts);
+}
+
+export function byStorageDay(shifts: Shift[]): Map<LocalDate, Shift[]> {
+  return grouped(shifts, ({ start }) => storageDayOf(start));
+}
+
+async function addToDays(draft: Draft, shifts: Shift[]): Promise<void> {
+  const byDay = [...byStorageDay(shifts)];
+  const dates = byDay.map(([day]) => day);
+  const stored = await draft.readAll(dates.map(shiftDaySlot));
+  byDay.forEach(([day, added], at) =>
+    draft.write(shiftDaySlot(day), (stored[at] ?? []).concat(added)),
+  );
+  await draft.update(shiftIndexSlot, ({ days, countByJob }) => {
+    const sorted = dates.concat(days ? [days.from, days.to] : []).sort();
+    const [from, to] = [sorted[0], sorted[sorted.length - 1]];
+    return {
+      days: from && to ? { from, to } : null,
+      countByJob: recounted(countByJob, shifts, 1),
+    };
   });
+}
+
+function recounted(
+  countByJob: Record<string, number>,
+  shifts: Shift[],
+  step: 1 | -1,
+) {
+  const counts = { ...countByJob };
+  for (const { jobId } of shifts) {
+    counts[jobId] = (counts[jobId] ?? 0) + step;
+  }
+  return counts;
+}
+
+function grouped(shifts: Shift[], keyOf: (shift: Shift) => string) {
+  const groups = new Map<string, Shift[]>();
+  for (const shift of shifts) {
+    const key = keyOf(shift);
+    const group = groups.get(key) ?? [];
+    group.push(shift);
+    groups.set(key, group);
+  }
+  return groups;
 }

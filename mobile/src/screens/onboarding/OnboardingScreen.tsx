@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import FileInput from 'lucide-react-native/icons/file-input';
 import { useTranslation } from 'react-i18next';
 import { jobFormSchema } from '@shiftworth/records';
 import { CurrencyField } from '../../components/CurrencyField';
@@ -16,7 +17,7 @@ import { useTask } from '../../hooks/useTask';
 import { FormatProvider } from '../../providers/FormatProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { finishOnboarding } from '../../store/settingsActions';
-import { Button, Screen, Section, Text } from '../../ui';
+import { Button, Column, Screen, Section, Text } from '../../ui';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -44,12 +45,20 @@ export function OnboardingScreen() {
       <JobFormPages form={form}>
         <Screen title={t('onboarding.title')} footer={footer}>
           <Text color="muted">{t('onboarding.intro')}</Text>
-          <Button
-            look="plain"
-            glyph={CloudDownload}
-            label={t('onboarding.restore')}
-            onPress={() => navigation.navigate('Restore')}
-          />
+          <Column gap="xxs">
+            <Button
+              look="plain"
+              glyph={FileInput}
+              label={t('onboarding.import')}
+              onPress={() => navigation.navigate('Import')}
+            />
+            <Button
+              look="plain"
+              glyph={CloudDownload}
+              label={t('onboarding.restore')}
+              onPress={() => navigation.navigate('Restore')}
+            />
+          </Column>
           <JobNameField />
           <JobPayFields />
           <Section title={t('job.rules')}>
