@@ -1,0 +1,3 @@
+export { readTimesheet } from './readTimesheet';
+export * from './TimesheetError';
+export * from './types';
