@@ -43,7 +43,7 @@ export function ColumnsPage({ flow, columns, wasRefused, onDone }: Props) {
             heading || t('importing.columns.unnamed', { number: index + 1 })
           }
           hint={
-            samples.join(' · ').slice(0, SAMPLES_LENGTH) ||
+            [...new Set(samples)].join(' · ').slice(0, SAMPLES_LENGTH) ||
             t('importing.columns.empty')
           }
           options={options}

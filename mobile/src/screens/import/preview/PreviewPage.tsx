@@ -31,6 +31,9 @@ export function PreviewPage({ flow, reading }: Props) {
   );
   const { shifts, jobs, skipped, columns } = reading.outcome;
   const hasTooManyJobs = jobs.length > MOST_JOBS;
+  // Rows that overlap one job's shifts may fit another.
+  const jobsMatter =
+    shifts.length > 0 || skipped.some(({ reason }) => reason === 'overlap');
 
   const actions =
     shifts.length === 0 ? (
@@ -57,7 +60,7 @@ export function PreviewPage({ flow, reading }: Props) {
             message={t('importing.jobs.tooMany', { jobs: jobs.length })}
           />
         )}
-        {jobs.length > 0 && !hasTooManyJobs && (
+        {jobsMatter && !hasTooManyJobs && (
           <Section title={t('importing.jobs.title')}>
             {jobs.map(entry => (
               <JobCard
