@@ -2,14 +2,16 @@ import { addDays, localDateOf } from '@shiftworth/pay';
 import { jobColors } from '@shiftworth/theme';
 import type { Services } from '../mobile/src/services';
 import { aJob, aShift } from '../test/builders';
+import { sampleRota } from './sampleRota';
 import { sampleShifts } from './sampleShifts';
 import { storeRecords } from './storeRecords';
 
-/** Replaces everything with a year of a hospital rota and a second job on days off. */
+/** Replaces everything with a year of a hospital rota, a second job on days off and two planned weeks. */
 export async function loadSampleData(services: Services): Promise<void> {
   const { storage, clock, locale } = services;
   const zone = clock.zone();
-  const lastDate = addDays(localDateOf(clock.now(), zone), -2);
+  const today = localDateOf(clock.now(), zone);
+  const lastDate = addDays(today, -2);
   const rules = { weekStartsOn: locale.weekStartsOn };
   const hospital = aJob({
     id: 'hospital',
@@ -42,5 +44,6 @@ export async function loadSampleData(services: Services): Promise<void> {
       ...sampleShifts({ job: hospital, count: 280, lastDate, zone }),
       ...cafeShifts,
     ],
+    ...sampleRota(hospital, addDays(today, 1), zone),
   });
 }

@@ -1,6 +1,17 @@
-import type { Job, Settings, Shift } from '@shiftworth/records';
+import type {
+  Job,
+  Rotation,
+  Settings,
+  Shift,
+  Template,
+} from '@shiftworth/records';
 import type { Services } from '../mobile/src/services';
 import { openRecordStore } from '../mobile/src/store/openRecordStore';
+import { planShift } from '../mobile/src/store/planned/plannedDays';
+import {
+  rotationsSlot,
+  templatesSlot,
+} from '../mobile/src/store/rota/rotaSlots';
 import { fileShift } from '../mobile/src/store/shiftDays';
 import { jobsSlot, settingsSlot } from '../mobile/src/store/slots';
 
@@ -8,12 +19,22 @@ interface Records {
   settings: Settings;
   jobs: Job[];
   shifts: Shift[];
+  planned?: Shift[];
+  templates?: Template[];
+  rotations?: Rotation[];
 }
 
 /** Fills an empty storage through the app's own store, as if a user had entered it all. */
 export async function storeRecords(
   { storage, clock }: Pick<Services, 'storage' | 'clock'>,
-  { settings, jobs, shifts }: Records,
+  {
+    settings,
+    jobs,
+    shifts,
+    planned = [],
+    templates = [],
+    rotations = [],
+  }: Records,
 ) {
   const store = await openRecordStore(storage, clock);
   await store.change(async draft => {
@@ -22,6 +43,11 @@ export async function storeRecords(
     for (const shift of shifts) {
       await fileShift(draft, shift, clock.now());
     }
+    for (const shift of planned) {
+      await planShift(draft, shift, clock.now());
+    }
+    draft.write(templatesSlot, templates);
+    draft.write(rotationsSlot, rotations);
   });
   return store;
 }

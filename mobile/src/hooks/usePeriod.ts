@@ -13,10 +13,15 @@ import { useSettings } from './useSettings';
 export type Period = ReturnType<typeof usePeriod>;
 
 /** A calendar period, or a schedule's pay period, to step through. It follows today until it is moved. */
-export function usePeriod(firstUnit: PeriodUnit, schedule?: PaySchedule) {
+export function usePeriod(
+  firstUnit: PeriodUnit,
+  schedule?: PaySchedule,
+  fixedUnit?: PeriodUnit,
+) {
   const today = useToday();
   const { weekStartsOn } = useSettings();
-  const [chosenUnit, setUnit] = useState<Grouping>(firstUnit);
+  const [pickedUnit, setUnit] = useState<Grouping>(firstUnit);
+  const chosenUnit = fixedUnit ?? pickedUnit;
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
   const calendarUnit = chosenUnit === 'payPeriod' ? firstUnit : chosenUnit;
   const unit = schedule ? chosenUnit : calendarUnit;

@@ -6,8 +6,10 @@ import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { DeleteAccountScreen } from '../screens/deleteAccount/DeleteAccountScreen';
 import { DiaryEditorScreen } from '../screens/diaryEditor/DiaryEditorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { JobEditorScreen } from '../screens/jobEditor/JobEditorScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { LayRotationScreen } from '../screens/layRotation/LayRotationScreen';
 import { LockSettingsScreen } from '../screens/lockSettings/LockSettingsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PayslipScreen } from '../screens/payslip/PayslipScreen';
@@ -16,9 +18,12 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { PdfPreviewScreen } from '../screens/pdfPreview/PdfPreviewScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { RestoreScreen } from '../screens/restore/RestoreScreen';
+import { RotaScreen } from '../screens/rota/RotaScreen';
+import { RotationEditorScreen } from '../screens/rotationEditor/RotationEditorScreen';
 import { ShiftEditorScreen } from '../screens/shiftEditor/ShiftEditorScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SimulatorScreen } from '../screens/simulator/SimulatorScreen';
+import { TemplateEditorScreen } from '../screens/templateEditor/TemplateEditorScreen';
 import { settingsSlot } from '../store/slots';
 import { useColors } from '../ui';
 import type { AppRoutes } from './routes';
@@ -56,6 +61,16 @@ export function AppNavigator() {
             <Stack.Screen name="Community" component={CommunityScreen} />
             <Stack.Screen name="Payslips" component={PayslipsScreen} />
             <Stack.Screen name="Payslip" component={PayslipScreen} />
+            <Stack.Screen name="Rota" component={RotaScreen} />
+            <Stack.Screen
+              name="TemplateEditor"
+              component={TemplateEditorScreen}
+            />
+            <Stack.Screen
+              name="RotationEditor"
+              component={RotationEditorScreen}
+            />
+            <Stack.Screen name="LayRotation" component={LayRotationScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
@@ -65,6 +80,7 @@ export function AppNavigator() {
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="Restore" component={RestoreScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

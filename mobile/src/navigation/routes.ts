@@ -2,8 +2,10 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   DateRange,
   LocalDate,
+  Rotation,
   Shift,
   ShiftFilter,
+  Template,
 } from '@shiftworth/records';
 import type { RuleGroupName } from '../components/jobForm/ruleGroups';
 
@@ -19,7 +21,7 @@ export type AppRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes>;
   /** Edits `shift`, or else adds one, on `date` if that is given. */
-  ShiftEditor: { shift?: Shift; date?: LocalDate };
+  ShiftEditor: { shift?: Shift; planned?: boolean; date?: LocalDate };
   Jobs: undefined;
   /** Adds a job when there is no `jobId`. */
   JobEditor: { jobId?: string; onlyRules?: RuleGroupName };
@@ -30,6 +32,13 @@ export type AppRoutes = {
   Payslips: { jobId?: string };
   /** The pay period that holds `date`. */
   Payslip: { jobId: string; date: LocalDate };
+  Rota: undefined;
+  /** Adds one when there is no `template`. */
+  TemplateEditor: { template?: Template };
+  /** Adds one when there is no `rotation`. */
+  RotationEditor: { rotation?: Rotation };
+  LayRotation: { rotation: Rotation; range: DateRange };
+  Import: undefined;
   SignIn: undefined;
   DeleteAccount: undefined;
   Backup: undefined;

@@ -4,6 +4,8 @@ import { Failure } from '../i18n/Failure';
 import type { Draft } from './core/draft';
 import type { RecordStore } from './core/recordStore';
 import { payslipChecksSlot } from './payslipActions';
+import { readAllPlanned, unplanShift } from './planned/plannedDays';
+import { dropTemplates } from './rota/rotaActions';
 import { readAllShifts, unfileShift } from './shiftDays';
 import { activeJobIdSlot, jobsSlot, openShiftSlot } from './slots';
 
@@ -31,7 +33,7 @@ export function setArchived(
   });
 }
 
-/** Its shifts and payslip checks go with it. */
+/** Its shifts, plans, templates and payslip checks go with it. */
 export function deleteJob(store: RecordStore, jobId: string) {
   return store.change(async draft => {
     await refuseWhileClockedIn(draft, jobId);
@@ -40,6 +42,12 @@ export function deleteJob(store: RecordStore, jobId: string) {
         await unfileShift(draft, shift);
       }
     }
+    for (const shift of await readAllPlanned(draft)) {
+      if (shift.jobId === jobId) {
+        await unplanShift(draft, shift);
+      }
+    }
+    await dropTemplates(draft, template => template.jobId === jobId);
     await draft.update(payslipChecksSlot, checks =>
       checks.filter(check => check.jobId !== jobId),
     );

@@ -1,6 +1,7 @@
 export { filterShifts, isSameFilter } from './filterShifts';
 export { groupShifts, type GroupUnit, type ShiftGroup } from './groupShifts';
 export * from './payslip';
+export * from './rota';
 export { splitByJob } from './splitByJob';
 export * from './stats';
 export * from './timesheet';

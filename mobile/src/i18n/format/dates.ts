@@ -45,6 +45,10 @@ export function dateFormats({ languageTag, uses24HourClock }: DeviceLocale) {
     }),
     /** Mon 16 Mar */
     day: writer({ weekday: 'short', day: 'numeric', month: 'short' }),
+    /** Monday 16 March */
+    fullDay: writer({ weekday: 'long', day: 'numeric', month: 'long' }),
+    /** Mon */
+    shortWeekday: writer({ weekday: 'short' }),
     /** 16 Mar */
     dayAndMonth,
     /** Mar */

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import type { ShiftFilter } from '@shiftworth/records';
 import { isSameFilter } from '@shiftworth/reports';
+import { NameDialog } from '../../components/NameDialog';
 import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
@@ -13,7 +14,6 @@ import { Chip, ChipStrip } from '../../ui';
 import { toggled } from './toggled';
 import type { History } from './useHistory';
 import { useSavedViews } from './useSavedViews';
-import { ViewNameDialog } from './ViewNameDialog';
 
 /** The filters in force, led by their view's name or an offer to save them as one. */
 export function ActiveFilters({ history }: { history: History }) {
@@ -53,7 +53,9 @@ export function ActiveFilters({ history }: { history: History }) {
         ))}
       </ChipStrip>
       {naming && (
-        <ViewNameDialog
+        <NameDialog
+          label={t('history.views.name')}
+          placeholder={t('history.views.namePlaceholder')}
           title={t('history.views.save')}
           onSave={name => saveView(store, { name, grouping, payJobId, filter })}
           onClose={() => setNaming(false)}

@@ -8,7 +8,9 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { gutter, space } from '@shiftworth/theme';
 import { useOpenPremium } from '../../hooks/usePremium';
-import { IconButton, Screen, TextField } from '../../ui';
+import { HISTORY_LAYOUTS } from '../../store/rota/historyLayout';
+import { IconButton, Screen, Segments, TextField } from '../../ui';
+import { HistoryCalendar } from './calendar/HistoryCalendar';
 import { FilterSheet } from './FilterSheet';
 import { HistoryResults } from './HistoryResults';
 import { SavedViewsSheet } from './SavedViewsSheet';
@@ -20,7 +22,8 @@ export function HistoryScreen() {
   const openPremium = useOpenPremium();
   const [tool, setTool] = useState<'search' | 'filters' | 'views'>();
   const [tries, retry] = useReducer(count => count + 1, 0);
-  const { range, appliedFilter: filter } = history;
+  const { layout, range, appliedFilter: filter } = history;
+  const Results = layout === 'calendar' ? HistoryCalendar : HistoryResults;
   const { words } = filter;
   const showsSearch = tool === 'search' || words !== '';
   const closeTool = () => setTool(undefined);
@@ -71,7 +74,7 @@ export function HistoryScreen() {
       }
     >
       {showsSearch && (
-        <View style={styles.search}>
+        <View style={styles.control}>
           <TextField
             label={t('history.search.label')}
             autoFocus={tool === 'search'}
@@ -86,7 +89,22 @@ export function HistoryScreen() {
           />
         </View>
       )}
-      <HistoryResults key={tries} history={history} onRetry={retry} />
+      {layout && (
+        <>
+          <View style={styles.control}>
+            <Segments
+              label={t('history.layout.label')}
+              options={HISTORY_LAYOUTS.map(value => ({
+                value,
+                label: t(`history.layout.${value}`),
+              }))}
+              value={layout}
+              onChange={history.chooseLayout}
+            />
+          </View>
+          <Results key={tries} history={history} onRetry={retry} />
+        </>
+      )}
       {tool === 'filters' && (
         <FilterSheet history={history} onClose={closeTool} />
       )}
@@ -98,5 +116,5 @@ export function HistoryScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: gutter, paddingBottom: space.sm },
+  control: { paddingHorizontal: gutter, paddingBottom: space.sm },
 });

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { SavedView } from '@shiftworth/records';
 import { FailureBanner } from '../../components/FailureBanner';
+import { NameDialog } from '../../components/NameDialog';
 import { useTask } from '../../hooks/useTask';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { deleteView, renameView } from '../../store/viewActions';
@@ -18,7 +19,6 @@ import {
   useConfirm,
 } from '../../ui';
 import { useSavedViews } from './useSavedViews';
-import { ViewNameDialog } from './ViewNameDialog';
 
 interface Props {
   onOpen(view: SavedView): void;
@@ -47,7 +47,9 @@ export function SavedViewsSheet({ onOpen, onClose }: Props) {
 
   if (renaming) {
     return (
-      <ViewNameDialog
+      <NameDialog
+        label={t('history.views.name')}
+        placeholder={t('history.views.namePlaceholder')}
         title={t('history.views.renameTitle')}
         name={renaming.name}
         onSave={name => renameView(store, renaming.id, name)}

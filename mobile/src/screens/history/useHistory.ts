@@ -14,6 +14,7 @@ import { ALL_TIME } from '../../hooks/usePricedShifts';
 import { useScheduledJobs } from '../../hooks/useScheduledJobs';
 import { useSlot } from '../../hooks/useSlot';
 import { shiftIndexSlot } from '../../store/slots';
+import { useHistoryLayout } from './useHistoryLayout';
 
 const MOST_DAYS_LISTED_BY_DAY = 92;
 
@@ -24,7 +25,12 @@ export function useHistory() {
   const navigation = useNavigation();
   const [chosenFilter, setFilter] = useState(NO_FILTER);
   const [scheduledJob, choosePayJob] = useScheduledJob(chosenFilter);
-  const period = usePeriod('month', scheduledJob?.paySchedule);
+  const [layout, chooseLayout] = useHistoryLayout();
+  const period = usePeriod(
+    'month',
+    scheduledJob?.paySchedule,
+    layout === 'calendar' ? 'month' : undefined,
+  );
   const payJob =
     chosenFilter.dates === 'period' && period.unit === 'payPeriod'
       ? scheduledJob
@@ -43,6 +49,8 @@ export function useHistory() {
     filter.dates === 'period' && (period.unit === 'day' || !period.isCurrent);
 
   return {
+    layout,
+    chooseLayout,
     period,
     payJob,
     choosePayJob,
@@ -55,11 +63,16 @@ export function useHistory() {
     changeFilter: (change: Partial<ShiftFilter>) =>
       setFilter(current => ({ ...current, ...change })),
     clearFilter: () => setFilter(NO_FILTER),
-    openView(view: SavedView) {
+    async openView(view: SavedView) {
       setFilter(view.filter);
       choosePayJob(view.payJobId);
       period.setUnit(view.grouping);
       period.goToToday();
+      const isMonthly =
+        view.grouping === 'month' && view.filter.dates === 'period';
+      if (layout === 'calendar' && !isMonthly) {
+        await chooseLayout('list');
+      }
     },
     addShift: () =>
       navigation.navigate(

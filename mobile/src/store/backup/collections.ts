@@ -3,14 +3,18 @@ import {
   diaryEntrySchema,
   jobSchema,
   payslipCheckSchema,
+  rotationSchema,
   savedViewSchema,
   settingsSchema,
   shiftSchema,
+  templateSchema,
 } from '@shiftworth/records';
 import type { Draft } from '../core/draft';
 import type { Slot, SlotReader } from '../core/slot';
 import { readAllEntries, replaceAllEntries } from '../diary/storedEntries';
 import { payslipChecksSlot } from '../payslipActions';
+import { readAllPlanned, replaceAllPlanned } from '../planned/plannedDays';
+import { rotationsSlot, templatesSlot } from '../rota/rotaSlots';
 import { readAllShifts, replaceAllShifts } from '../shiftDays';
 import { jobsSlot, openShiftSlot, settingsSlot } from '../slots';
 import { savedViewsSlot } from '../viewActions';
@@ -31,6 +35,13 @@ export const COLLECTIONS = {
     readAll: readAllShifts,
     replaceAll: replaceAllShifts,
   },
+  plannedShifts: {
+    schema: shiftSchema,
+    readAll: readAllPlanned,
+    replaceAll: replaceAllPlanned,
+  },
+  templates: listIn(templatesSlot, templateSchema),
+  rotations: listIn(rotationsSlot, rotationSchema),
   savedViews: listIn(savedViewsSlot, savedViewSchema),
   payslipChecks: listIn(payslipChecksSlot, payslipCheckSchema),
   diaryEntries: {

@@ -8,6 +8,9 @@ export function isCoherent({
   jobs,
   openShift,
   shifts,
+  plannedShifts,
+  templates,
+  rotations,
   diaryEntries,
 }: Snapshot): boolean {
   const ratesByJob = new Map(jobs.map(({ id, rates }) => [id, rates]));
@@ -16,15 +19,22 @@ export function isCoherent({
   const canBePriced = ({ jobId, rateId, zone }: Shift) =>
     hasRate(jobId, rateId) && isTimeZone(zone);
   const allShifts = [...shifts, ...openShift];
+  const templateIds = new Set(templates.map(({ id }) => id));
 
   return (
     settings.length === 1 &&
     openShift.length <= 1 &&
-    [jobs, allShifts, diaryEntries].every(hasUniqueIds) &&
+    [jobs, allShifts, plannedShifts, templates, rotations, diaryEntries].every(
+      hasUniqueIds,
+    ) &&
     jobs.every(({ id, defaultRateId }) => hasRate(id, defaultRateId)) &&
-    allShifts.every(canBePriced) &&
+    [...allShifts, ...plannedShifts].every(canBePriced) &&
+    templates.every(({ jobId, rateId }) => hasRate(jobId, rateId)) &&
+    rotations.every(({ days }) =>
+      days.every(day => day === null || templateIds.has(day)),
+    ) &&
     openShift.every(({ end }) => end === null) &&
-    shifts.every(
+    [...shifts, ...plannedShifts].every(
       shift => shift.end !== null && !findShiftProblem(shift, [], shift.end),
     )
   );

@@ -1,23 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { savedViewSchema } from '@shiftworth/records';
-import { FailureBanner } from '../../components/FailureBanner';
-import { useField } from '../../hooks/useField';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useTask } from '../../hooks/useTask';
-import { Button, Dialog, TextField } from '../../ui';
+import { z } from 'zod';
+import { nameSchema } from '@shiftworth/records';
+import { FailureBanner } from './FailureBanner';
+import { useField } from '../hooks/useField';
+import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useTask } from '../hooks/useTask';
+import { Button, Dialog, TextField } from '../ui';
 
-const formSchema = savedViewSchema.pick({ name: true });
+const formSchema = z.object({ name: nameSchema });
 
 interface FormProps {
+  label: string;
+  placeholder: string;
   name?: string;
   onSave(name: string): Promise<void>;
   onClose(): void;
 }
 
-export function ViewNameDialog({
-  title,
-  ...form
-}: FormProps & { title: string }) {
+export function NameDialog({ title, ...form }: FormProps & { title: string }) {
   return (
     <Dialog title={title} onClose={form.onClose}>
       <NameForm {...form} />
@@ -25,7 +25,13 @@ export function ViewNameDialog({
   );
 }
 
-function NameForm({ name = '', onSave, onClose }: FormProps) {
+function NameForm({
+  label,
+  placeholder,
+  name = '',
+  onSave,
+  onClose,
+}: FormProps) {
   const { t } = useTranslation();
   const form = useSchemaForm(formSchema, { name });
   const field = useField(form.control, 'name');
@@ -40,8 +46,8 @@ function NameForm({ name = '', onSave, onClose }: FormProps) {
     <>
       <TextField
         {...field}
-        label={t('history.views.name')}
-        placeholder={t('history.views.namePlaceholder')}
+        label={label}
+        placeholder={placeholder}
         autoFocus
         returnKeyType="done"
         onSubmitEditing={() => save()}

@@ -1,0 +1,45 @@
+import { useReducer, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Job } from '@shiftworth/records';
+import { useActiveJob } from '../hooks/useActiveJob';
+import { useRota, type Rota } from '../hooks/useRota';
+import { Button, Notice, Screen } from '../ui';
+import { Loaded } from './Loaded';
+
+interface Props {
+  children(rota: Rota, activeJob: Job): ReactNode;
+}
+
+/** Draws a rota screen once the rota is read and there is a job to plan for. */
+export function RotaGate(props: Props) {
+  const [tries, retry] = useReducer(count => count + 1, 0);
+  return <Attempt key={tries} {...props} onRetry={retry} />;
+}
+
+function Attempt({ children, onRetry }: Props & { onRetry(): void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const rota = useRota();
+  const job = useActiveJob();
+  if (rota.data && job) {
+    return children(rota.data, job);
+  }
+  return (
+    <Screen title={t('rota.title')} onBack={navigation.goBack}>
+      <Loaded {...rota} onRetry={onRetry}>
+        {() => (
+          <Notice
+            title={t('editor.noJob.title')}
+            message={t('editor.noJob.message')}
+          >
+            <Button
+              label={t('editor.noJob.action')}
+              onPress={() => navigation.navigate('Jobs')}
+            />
+          </Notice>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Template } from '@shiftworth/records';
+import { useSlot } from '../hooks/useSlot';
+import { jobsSlot } from '../store/slots';
+import { Chip, Dot } from '../ui';
+
+interface Props {
+  template: Template;
+  selected: boolean;
+  onPress(): void;
+}
+
+export function TemplateChip({ template, selected, onPress }: Props) {
+  const job = useSlot(jobsSlot).find(({ id }) => id === template.jobId);
+  return (
+    <Chip
+      label={template.name}
+      spokenLabel={[template.name, job?.name].join(', ')}
+      leading={job && <Dot color={job.color} />}
+      selected={selected}
+      onPress={onPress}
+    />
+  );
+}

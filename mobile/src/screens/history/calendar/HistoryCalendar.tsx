@@ -1,0 +1,134 @@
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+import { gutter, space } from '@shiftworth/theme';
+import { MonthHeading } from '../../../components/calendar/MonthHeading';
+import { Loaded } from '../../../components/Loaded';
+import { TotalsCard } from '../../../components/TotalsCard';
+import {
+  Chip,
+  Column,
+  ListCard,
+  ListRow,
+  Text,
+  useBottomInset,
+} from '../../../ui';
+import { ActiveFilters } from '../ActiveFilters';
+import type { History } from '../useHistory';
+import { Legend } from './Legend';
+import { PlanningStrip } from './PlanningStrip';
+import { TappableMonth } from './TappableMonth';
+import { useMonth } from './useMonth';
+import { usePlanning } from './usePlanning';
+
+interface Props {
+  history: History;
+  onRetry(): void;
+}
+
+export function HistoryCalendar({ history, onRetry }: Props) {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const { period } = history;
+  const month = useMonth(history);
+  const [pickedId, pick] = useState<string>();
+  const picked = month.rota?.templates.find(({ id }) => id === pickedId);
+  // Someone who comes back later expects a tap to open the day.
+  useFocusEffect(useCallback(() => () => pick(undefined), []));
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <MonthHeading month={period.range} onGoTo={period.goTo}>
+          {!period.isCurrent && (
+            <Chip
+              label={t('history.period.today')}
+              spokenLabel={t('history.period.backToToday')}
+              onPress={period.goToToday}
+            />
+          )}
+        </MonthHeading>
+        {history.isFiltered && <ActiveFilters history={history} />}
+        <Loaded
+          data={month.isRead ? month.entries : undefined}
+          error={month.error}
+          onRetry={onRetry}
+        >
+          {entries => (
+            <>
+              <TappableMonth
+                month={period.range}
+                entries={entries}
+                picked={picked}
+              />
+              <MonthSummary {...month} />
+            </>
+          )}
+        </Loaded>
+      </ScrollView>
+      <Column gap="xs" style={[styles.tools, { paddingBottom }]}>
+        {picked && (
+          <Text
+            aria-live="polite"
+            variant="caption"
+            color="accent"
+            numberOfLines={2}
+          >
+            {t('rota.templates.tapDays', { name: picked.name })}
+          </Text>
+        )}
+        {month.rota && (
+          <PlanningStrip
+            rota={month.rota}
+            month={period.range}
+            picked={picked}
+            onPick={pick}
+          />
+        )}
+      </Column>
+    </>
+  );
+}
+
+function MonthSummary({ worked, entries }: ReturnType<typeof useMonth>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const planning = usePlanning();
+  const plans = entries.filter(({ isPlanned }) => isPlanned);
+  return (
+    <>
+      {plans.length > 0 && <Legend plans={plans} />}
+      {worked.length > 0 && <TotalsCard shifts={worked} />}
+      <ListCard>
+        <ListRow
+          glyph={Repeat}
+          title={t('rota.title')}
+          detail={t('rota.detail')}
+          onPress={() => navigation.navigate('Rota')}
+        />
+        {plans.length > 0 && (
+          <ListRow
+            danger
+            glyph={Eraser}
+            title={t('rota.clear.label')}
+            onPress={() => planning.clear(plans.map(({ shift }) => shift))}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: space.sm,
+    paddingHorizontal: gutter,
+    paddingBottom: space.sm,
+  },
+  tools: { paddingHorizontal: gutter, paddingTop: space.sm },
+});

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { aShift } from '../builders';
+import { tap } from '../support';
+import { filterBy, openHistory } from './historySteps';
+
+const expectDay = name => expect(screen.getByLabelText(name)).toBeOnTheScreen();
+
+async function openCalendar(options = {}) {
+  const phone = await openHistory({ shifts: [aShift()], ...options });
+  await tap('Calendar');
+  return phone;
+}
+
+test('the calendar is remembered, and speaks each day in full', async () => {
+  const phone = await openCalendar();
+  await phone.relaunch();
+  await tap('History');
+  expectDay('Monday 2 March. Worked 09:00 – 17:00, Warehouse, 8 h');
+  expectDay('Monday 16 March. Today. No shifts');
+});
+
+test('the week starts on the user’s first day', async () => {
+  await openCalendar({ locale: { weekStartsOn: 0 } });
+  const [first] = screen.getAllByText(/^(Sun|Mon)$/, {
+    includeHiddenElements: true,
+  });
+  expect(first).toHaveTextContent('Sun');
+});
+
+test('filters apply', async () => {
+  await openCalendar();
+  await filterBy('Night');
+  expectDay('Monday 2 March. No shifts');
+});
+
+test.each([
+  [/^Monday 2 March/, 'Edit shift'],
+  [/^Tuesday 3 March/, 'Add shift'],
+])('tapping %s opens “%s”', async (day, title) => {
+  await openCalendar();
+  await tap(day);
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test('a day with several shifts lists them', async () => {
+  await openCalendar({
+    shifts: [
+      aShift(),
+      aShift({ from: '18:00', to: '20:00', note: 'Stocktake' }),
+    ],
+  });
+  await tap(/^Monday 2 March/);
+  await tap('Worked 18:00 – 20:00');
+  expect(screen.getByDisplayValue('Stocktake')).toBeOnTheScreen();
+});
