@@ -26,6 +26,7 @@ export function createBrowserDocuments(): Documents {
         `${name}.xlsx`,
         new Blob([Uint8Array.from(atob(base64), byte => byte.charCodeAt(0))]),
       ),
+    saveCalendar: (name, text) => save(`${name}.ics`, new Blob([text])),
     async share(uri) {
       Object.assign(document.createElement('a'), {
         href: uri,

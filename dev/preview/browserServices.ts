@@ -14,6 +14,7 @@ import { createStoredKeystore } from '../standIns/storedKeystore';
 import { createBrowserCloud } from './browserCloud';
 import { BrowserDateTimeDialog } from './BrowserDateTimeDialog';
 import { createBrowserDocuments } from './browserDocuments';
+import { browserFilePicker } from './browserFilePicker';
 import { createBrowserMedia } from './browserMedia';
 
 export const browserServices: Services = {
@@ -33,5 +34,6 @@ export const browserServices: Services = {
   network: createDeviceNetwork(),
   billing: billingWithoutStore,
   cloud: createBrowserCloud(),
+  filePicker: browserFilePicker,
   DateTimeDialog: BrowserDateTimeDialog,
 };

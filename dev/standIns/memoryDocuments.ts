@@ -22,6 +22,7 @@ export function createMemoryDocuments() {
   const documents: Documents = {
     savePdf: (name, html) => save(name, '.pdf', html),
     saveWorkbook: (name, base64) => save(name, '.xlsx', base64),
+    saveCalendar: (name, text) => save(name, '.ics', text),
     async share(name) {
       const content = files.get(name);
       if (faults.shareFails || content === undefined) {

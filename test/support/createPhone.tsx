@@ -7,6 +7,7 @@ import {
 } from '../../dev/standIns/cloud/memoryServer';
 import { createFakeBilling } from '../../dev/standIns/fakeBilling';
 import { createMemoryDocuments } from '../../dev/standIns/memoryDocuments';
+import { createMemoryFilePicker } from '../../dev/standIns/memoryFilePicker';
 import { createMemoryMedia } from '../../dev/standIns/memoryMedia';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage';
 import { createRecordedAppSwitcher } from '../../dev/standIns/recordedAppSwitcher';
@@ -68,6 +69,7 @@ export function createPhone({
     network,
     billing: createFakeBilling(() => time.now),
     cloud: createMemoryCloud(server, network),
+    filePicker: createMemoryFilePicker(),
     DateTimeDialog: TypedDateTimeDialog,
   } satisfies Services;
 

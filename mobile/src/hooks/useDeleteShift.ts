@@ -4,12 +4,15 @@ import { localDateOf } from '@shiftworth/pay';
 import type { Shift } from '@shiftworth/records';
 import { useFormat } from '../providers/FormatProvider';
 import { useRecordStore } from '../providers/StoreProvider';
+import { planShifts, removePlanned } from '../store/planned/plannedActions';
 import { deleteShift, saveShift } from '../store/shiftActions';
 import { useToast } from '../ui';
 import { useAttempt } from './useAttempt';
 
 /** Deletes a shift and offers Undo. Rejects if the delete could not be saved. */
-export function useDeleteShift(): (shift: Shift) => Promise<void> {
+export function useDeleteShift(
+  planned = false,
+): (shift: Shift) => Promise<void> {
   const { t } = useTranslation();
   const format = useFormat();
   const store = useRecordStore();
@@ -17,7 +20,11 @@ export function useDeleteShift(): (shift: Shift) => Promise<void> {
   const attempt = useAttempt();
   return useCallback(
     async shift => {
-      await deleteShift(store, shift);
+      await (planned
+        ? removePlanned(store, [shift])
+        : deleteShift(store, shift));
+      const undo = () =>
+        planned ? planShifts(store, [shift]) : saveShift(store, shift);
       toast({
         tone: 'info',
         message: t('shift.deleted', {
@@ -25,10 +32,10 @@ export function useDeleteShift(): (shift: Shift) => Promise<void> {
         }),
         action: {
           label: t('ui.undo'),
-          onPress: () => attempt(() => saveShift(store, shift)),
+          onPress: () => attempt(undo),
         },
       });
     },
-    [t, format, store, toast, attempt],
+    [planned, t, format, store, toast, attempt],
   );
 }

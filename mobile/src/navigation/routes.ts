@@ -38,7 +38,7 @@ export type AppRoutes = {
   /** Adds one when there is no `rotation`. */
   RotationEditor: { rotation?: Rotation };
   LayRotation: { rotation: Rotation; range: DateRange };
-  Import: undefined;
+  Import: { currency?: string };
   SignIn: undefined;
   DeleteAccount: undefined;
   Backup: undefined;

@@ -1,10 +1,10 @@
 import { useCommunityUpload } from '../hooks/useCommunityUpload';
 import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
-import { useOpenShiftReminder } from '../hooks/useOpenShiftReminder';
+import { useReminders } from '../hooks/useReminders';
 
 /** What runs for as long as the app does, whichever screen is open. */
 export function BackgroundWork() {
-  useOpenShiftReminder();
+  useReminders();
   useEntitlementRefresh();
   useCommunityUpload();
   return null;

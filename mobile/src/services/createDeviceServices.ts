@@ -6,6 +6,7 @@ import { deviceClock } from './clock';
 import { createDeviceCloud } from './cloud/createDeviceCloud';
 import { DateTimeDialog } from './DateTimeDialog';
 import { createDeviceDocuments } from './documents';
+import { deviceFilePicker } from './filePicker';
 import { deviceHaptics } from './haptics';
 import { deviceKeystore } from './keystore';
 import { readDeviceLocale } from './locale';
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
     network: createDeviceNetwork(),
     billing: billingWithoutStore,
     cloud: createDeviceCloud(),
+    filePicker: deviceFilePicker,
     DateTimeDialog,
   };
 }

@@ -6,6 +6,7 @@ import type { Clock } from './clock';
 import type { Cloud } from './cloud';
 import type { DateTimeDialogProps } from './DateTimeDialog';
 import type { Documents } from './documents';
+import type { FilePicker } from './filePicker';
 import type { Haptics } from './haptics';
 import type { Keystore } from './keystore';
 import type { DeviceLocale } from './locale';
@@ -34,6 +35,7 @@ export interface Services {
   billing: Billing;
   /** Null while no Firebase project is set up. */
   cloud: Cloud | null;
+  filePicker: FilePicker;
   /** Open for as long as it is mounted. */
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
 }

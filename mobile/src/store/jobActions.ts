@@ -6,7 +6,7 @@ import type { RecordStore } from './core/recordStore';
 import { payslipChecksSlot } from './payslipActions';
 import { readAllPlanned, unplanShift } from './planned/plannedDays';
 import { dropTemplates } from './rota/rotaActions';
-import { readAllShifts, unfileShift } from './shiftDays';
+import { readAllShifts, unfileShifts } from './shiftDays';
 import { activeJobIdSlot, jobsSlot, openShiftSlot } from './slots';
 
 export function addJob(store: RecordStore, form: JobForm) {
@@ -35,13 +35,13 @@ export function setArchived(
 
 /** Its shifts, plans, templates and payslip checks go with it. */
 export function deleteJob(store: RecordStore, jobId: string) {
-  return store.change(async draft => {
+  return store.changeOnDisk(async draft => {
     await refuseWhileClockedIn(draft, jobId);
-    for (const shift of await readAllShifts(draft)) {
-      if (shift.jobId === jobId) {
-        await unfileShift(draft, shift);
-      }
-    }
+    const shifts = await readAllShifts(draft);
+    await unfileShifts(
+      draft,
+      shifts.filter(shift => shift.jobId === jobId),
+    );
     for (const shift of await readAllPlanned(draft)) {
       if (shift.jobId === jobId) {
         await unplanShift(draft, shift);

@@ -15,6 +15,7 @@ import { Failure } from '../i18n/Failure';
 import type { Clock } from '../services/clock';
 import type { Draft } from './core/draft';
 import type { RecordStore } from './core/recordStore';
+import { takeOverPlans } from './planned/plannedDays';
 import { checkShift, fileShift } from './shiftDays';
 import { ShiftRefusal } from './ShiftRefusal';
 import { jobsSlot, openShiftSlot } from './slots';
@@ -68,6 +69,7 @@ export async function finish(
 
   draft.write(openShiftSlot, null);
   await fileShift(draft, finished, now);
+  await takeOverPlans(draft, finished, now);
   return finished;
 }
 

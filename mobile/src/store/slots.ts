@@ -18,6 +18,7 @@ import { communitySlot } from './community/communitySlot';
 import { changeCountSlot, changedAtSlot } from './core/changeCountSlot';
 import type { Slot } from './core/slot';
 import { lockSlot } from './lock/lockSlot';
+import { plannedDaysSlot, reminderChoicesSlot } from './planned/plannedSlots';
 
 /** Null until onboarding is done. */
 export const settingsSlot: Slot<Settings | null> = {
@@ -89,6 +90,8 @@ export const LAUNCH_SLOTS: Slot<unknown>[] = [
   activeJobIdSlot,
   shiftIndexSlot,
   premiumUntilSlot,
+  plannedDaysSlot,
+  reminderChoicesSlot,
   accountSlot,
   backupSlot,
   changeCountSlot,

@@ -29,10 +29,7 @@ export async function buildShifts(
   onProgress: (share: number) => void,
 ) {
   const rows = [...timedRows].sort((a, b) => a.start - b.start);
-  const problemOf = shiftChecker(
-    await storedAround(rows, context),
-    context.now,
-  );
+  const problemOf = shiftChecker(await storedAround(rows, context), context);
   const matchOf = jobMatcher(answers.jobs, context);
   const takenByJob = new Map<JobMatch, Taken[]>();
 

@@ -51,6 +51,8 @@ export interface ImportContext {
   newId: () => string;
   /** The name of a new job for rows that name none. */
   unnamedJob?: string;
+  /** Rows that start later are skipped, since they cannot have been worked. */
+  latestStart?: Instant;
   /** The stored shifts that may touch these days, and the open one. */
   shiftsAround: (range: DateRange) => Promise<Shift[]>;
 }
@@ -67,6 +69,7 @@ export type Question =
 
 export type SkipReason =
   | ShiftProblem['code']
+  | 'inFuture'
   | 'alreadyStored'
   | 'duplicate'
   | 'badDate'

@@ -52,14 +52,20 @@ function findOverlap(
   neighbours: Shift[],
   now: Instant,
 ): ShiftProblem | undefined {
-  // An open shift reaches up to now, and takes up its first moment from the outset.
-  const endOf = ({ start, end }: Shift) => end ?? Math.max(now, start + 1);
   const other = neighbours.find(
     neighbour =>
-      neighbour.id !== shift.id &&
-      neighbour.jobId === shift.jobId &&
-      neighbour.start < endOf(shift) &&
-      shift.start < endOf(neighbour),
+      neighbour.id !== shift.id && shiftsOverlap(shift, neighbour, now),
   );
   return other && { code: 'overlap', other };
+}
+
+/** Shifts of different jobs never do, nor shifts that only touch. */
+export function shiftsOverlap(one: Shift, other: Shift, now: Instant): boolean {
+  // An open shift reaches up to now, and takes up its first moment from the outset.
+  const endOf = ({ start, end }: Shift) => end ?? Math.max(now, start + 1);
+  return (
+    one.jobId === other.jobId &&
+    one.start < endOf(other) &&
+    other.start < endOf(one)
+  );
 }

@@ -6,14 +6,17 @@ import diary from './diary.json';
 import editor from './editor.json';
 import failures from './failures.json';
 import history from './history.json';
+import importing from './importing.json';
 import job from './job.json';
 import jobs from './jobs.json';
 import lock from './lock.json';
 import onboarding from './onboarding.json';
 import pay from './pay.json';
 import payslip from './payslip.json';
+import planned from './planned.json';
 import premium from './premium.json';
 import report from './report.json';
+import rota from './rota.json';
 import settings from './settings.json';
 import shift from './shift.json';
 import simulator from './simulator.json';
@@ -32,14 +35,17 @@ export const en = {
   editor,
   failures,
   history,
+  importing,
   job,
   jobs,
   lock,
   onboarding,
   pay,
   payslip,
+  planned,
   premium,
   report,
+  rota,
   settings,
   shift,
   simulator,

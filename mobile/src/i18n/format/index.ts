@@ -1,4 +1,6 @@
 import type { TFunction } from 'i18next';
+import { localDateOf } from '@shiftworth/pay';
+import type { Shift } from '@shiftworth/records';
 import type { DeviceLocale } from '../../services/locale';
 import { dateFormats } from './dates';
 import { durationFormats } from './durations';
@@ -13,10 +15,14 @@ export function createFormat(
   currency: string,
   t: TFunction,
 ) {
+  const dates = dateFormats(locale);
   const numbers = numberFormats(locale, currency);
   return {
     ...numbers,
-    ...dateFormats(locale),
+    ...dates,
+    /** Mon 16 Mar, 09:00 – 17:00 */
+    dayAndTimes: (shift: Shift) =>
+      `${dates.day(localDateOf(shift.start, shift.zone))}, ${dates.shiftTimes(shift)}`,
     ...durationFormats(t),
     ...payFormats(numbers, t),
   };

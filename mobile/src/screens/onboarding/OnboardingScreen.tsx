@@ -45,20 +45,6 @@ export function OnboardingScreen() {
       <JobFormPages form={form}>
         <Screen title={t('onboarding.title')} footer={footer}>
           <Text color="muted">{t('onboarding.intro')}</Text>
-          <Column gap="xxs">
-            <Button
-              look="plain"
-              glyph={FileInput}
-              label={t('onboarding.import')}
-              onPress={() => navigation.navigate('Import')}
-            />
-            <Button
-              look="plain"
-              glyph={CloudDownload}
-              label={t('onboarding.restore')}
-              onPress={() => navigation.navigate('Restore')}
-            />
-          </Column>
           <JobNameField />
           <JobPayFields />
           <Section title={t('job.rules')}>
@@ -71,6 +57,22 @@ export function OnboardingScreen() {
             value={settings.currency}
             onChange={currency => setSettings({ ...settings, currency })}
           />
+          <Column gap="xxs">
+            <Button
+              look="plain"
+              glyph={FileInput}
+              label={t('onboarding.import')}
+              onPress={() =>
+                navigation.navigate('Import', { currency: settings.currency })
+              }
+            />
+            <Button
+              look="plain"
+              glyph={CloudDownload}
+              label={t('onboarding.restore')}
+              onPress={() => navigation.navigate('Restore')}
+            />
+          </Column>
         </Screen>
       </JobFormPages>
     </FormatProvider>

@@ -19,7 +19,7 @@ export function DataSection() {
           glyph={FileInput}
           title={t('importing.title')}
           detail={t('importing.hint')}
-          onPress={() => navigation.navigate('Import')}
+          onPress={() => navigation.navigate('Import', {})}
         />
         <ListRow
           glyph={FileText}

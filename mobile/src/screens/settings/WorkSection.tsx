@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { useTranslation } from 'react-i18next';
 import { formFromJob, type Job } from '@shiftworth/records';
 import { RULE_GROUPS } from '../../components/jobForm/ruleGroups';
@@ -62,6 +63,12 @@ export function WorkSection() {
             onPress={() => navigation.navigate('Payslips', {})}
           />
         )}
+        <ListRow
+          glyph={CalendarSync}
+          title={t('settings.rota')}
+          detail={t('settings.rotaHint')}
+          onPress={() => navigation.navigate('Rota')}
+        />
       </ListCard>
       {choosingJob && (
         <Sheet

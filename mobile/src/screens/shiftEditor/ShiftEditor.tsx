@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { MINUTE } from '@shiftworth/pay';
 import { FailureBanner } from '../../components/FailureBanner';
 import { PayLines } from '../../components/PayLines';
+import { SaveTemplateButton } from '../../components/SaveTemplateButton';
 import { ShiftHours } from '../../components/ShiftHours';
 import { ShiftTimeline } from '../../components/ShiftTimeline';
+import { useNow } from '../../hooks/useNow';
 import { Banner, Card, IconButton, Screen, Section } from '../../ui';
 import { BreakList } from './BreakList';
 import { DetailFields } from './DetailFields';
@@ -27,6 +30,7 @@ export function ShiftEditor({ initial, subject }: Props) {
   const navigation = useNavigation();
   const editor = useShiftEditor(initial, subject);
   const { form, job, shift, priced, problem, task } = editor;
+  const now = useNow(MINUTE);
   const { saved } = subject;
 
   const deleteButton = saved && (
@@ -59,6 +63,20 @@ export function ShiftEditor({ initial, subject }: Props) {
         actions={deleteButton}
         footer={footer}
       >
+        {editor.isPlan && (
+          <Banner
+            tone="info"
+            message={t('planned.banner')}
+            action={
+              saved && shift.start <= now
+                ? {
+                    label: t('planned.markWorked'),
+                    onPress: () => editor.saveAsWorked(saved),
+                  }
+                : undefined
+            }
+          />
+        )}
         {job && <JobFields job={job} saved={saved} />}
         <Card>
           <TimeFields shift={shift} problem={problem} />
@@ -74,6 +92,9 @@ export function ShiftEditor({ initial, subject }: Props) {
               <PayLines lines={priced.lines} />
             </Card>
           </Section>
+        )}
+        {(!problem || problem.code === 'overlap') && (
+          <SaveTemplateButton shift={shift} />
         )}
       </Screen>
     </FormProvider>

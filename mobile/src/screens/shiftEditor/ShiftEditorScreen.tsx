@@ -7,12 +7,12 @@ import { ShiftEditor } from './ShiftEditor';
 export function ShiftEditorScreen({
   route,
 }: NativeStackScreenProps<AppRoutes, 'ShiftEditor'>) {
-  const { shift, date } = route.params;
+  const { shift, planned, date } = route.params;
   return shift ? (
     <ShiftEditor
       key={shift.id}
       initial={formFromShift(shift)}
-      subject={{ id: shift.id, zone: shift.zone, saved: shift }}
+      subject={{ id: shift.id, zone: shift.zone, saved: shift, planned }}
     />
   ) : (
     <NewShiftEditor date={date} />

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MINUTE, type Totals } from '@shiftworth/pay';
+import { MINUTE, periodOf, pricingRange, type Totals } from '@shiftworth/pay';
 import {
   forecastMonth,
   forecastRange,
@@ -11,6 +11,7 @@ import { HeroAmount } from '../../components/HeroAmount';
 import { Loaded } from '../../components/Loaded';
 import { Readings } from '../../components/Readings';
 import { useNow } from '../../hooks/useNow';
+import { usePlannedShifts } from '../../hooks/usePlannedShifts';
 import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
 import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
@@ -26,23 +27,33 @@ export function ForecastCard({ jobs, today, onRetry }: StatsCardProps) {
   const now = useNow(MINUTE);
   const openShift = useSlot(openShiftSlot);
   const { data: finished, error } = useShiftsToPrice(forecastRange(today));
+  const plans = usePlannedShifts(
+    pricingRange(jobs, periodOf('month', today, 0)),
+  );
+  const planned = plans.data;
   const data = useMemo(
-    () => finished && forecastMonth(jobs, { finished, openShift, today, now }),
-    [jobs, finished, openShift, today, now],
+    () =>
+      finished &&
+      planned &&
+      forecastMonth(jobs, { finished, planned, openShift, today, now }),
+    [jobs, finished, planned, openShift, today, now],
   );
   return (
     <Card>
       <CardHeading title={t('stats.forecast.title')} />
-      <Loaded data={data} error={error} onRetry={onRetry}>
+      <Loaded data={data} error={error ?? plans.error} onRetry={onRetry}>
         {forecast => (
           <>
             <HeroAmount
-              label={t(`stats.forecast.${forecast.basis ? 'total' : 'soFar'}`, {
-                month,
-              })}
+              label={t(
+                `stats.forecast.${looksAhead(forecast) ? 'total' : 'soFar'}`,
+                {
+                  month,
+                },
+              )}
               amount={forecast.total.pay}
             />
-            {forecast.basis && <Breakdown {...forecast} />}
+            {looksAhead(forecast) && <Breakdown {...forecast} />}
             <Basis {...forecast} />
           </>
         )}
@@ -50,6 +61,10 @@ export function ForecastCard({ jobs, today, onRetry }: StatsCardProps) {
       <SimulatorButton />
     </Card>
   );
+}
+
+function looksAhead({ basis, plannedCount }: Forecast): boolean {
+  return basis !== null || plannedCount > 0;
 }
 
 function Breakdown({ total, salary, earned, expected }: Forecast) {
@@ -86,21 +101,33 @@ function Breakdown({ total, salary, earned, expected }: Forecast) {
   );
 }
 
-function Basis({ basis, jobsWithoutPattern }: Forecast) {
+function Basis({ basis, plannedCount, jobsWithoutPattern }: Forecast) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (!basis) {
+  if (!basis && plannedCount === 0) {
     const reason = jobsWithoutPattern.length > 0 ? 'tooLittle' : 'archived';
     return <Banner tone="info" message={t(`stats.forecast.${reason}`)} />;
   }
   return (
     <>
-      <Text variant="caption" color="muted">
-        {t('stats.forecast.basis', {
-          shifts: t('shift.count', { count: basis.shifts }),
-          date: format.dayAndMonth(basis.since),
-        })}
-      </Text>
+      {plannedCount > 0 && (
+        <Text variant="caption" color="muted">
+          {t('stats.forecast.planned', { count: plannedCount })}
+        </Text>
+      )}
+      {basis && (
+        <Text variant="caption" color="muted">
+          {t(
+            plannedCount > 0
+              ? 'stats.forecast.basisBesidePlan'
+              : 'stats.forecast.basis',
+            {
+              shifts: t('shift.count', { count: basis.shifts }),
+              date: format.dayAndMonth(basis.since),
+            },
+          )}
+        </Text>
+      )}
       {jobsWithoutPattern.map(({ id, name }) => (
         <Text key={id} variant="caption" color="muted">
           {t('stats.forecast.jobLeftOut', { name })}

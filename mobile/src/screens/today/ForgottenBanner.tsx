@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SECOND } from '@shiftworth/pay';
 import type { Shift } from '@shiftworth/records';
 import { useNow } from '../../hooks/useNow';
-import { FORGOTTEN_AFTER_MS } from '../../hooks/useOpenShiftReminder';
+import { FORGOTTEN_AFTER_MS } from '../../store/planned/dueReminders';
 import { Banner } from '../../ui';
 
 export function ForgottenBanner({

@@ -41,10 +41,7 @@ export function ShiftSummarySheet({
       <FailureBanner error={error} />
       {priced && (
         <>
-          <HeroAmount
-            amount={priced.pay}
-            label={`${format.day(day)}, ${format.shiftTimes(shift)}`}
-          />
+          <HeroAmount amount={priced.pay} label={format.dayAndTimes(shift)} />
           <ShiftHours hours={priced} />
           <Card>
             <PayLines lines={priced.lines} />

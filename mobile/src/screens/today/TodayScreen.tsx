@@ -11,6 +11,7 @@ import { ForgottenBanner } from './ForgottenBanner';
 import { JobSwitcher } from './JobSwitcher';
 import { LiveFigures } from './LiveFigures';
 import { PayPeriodRow } from './PayPeriodRow';
+import { PlanRows } from './PlanRows';
 import { ShiftDetailsFields } from './ShiftDetailsFields';
 import { ShiftSummarySheet } from './ShiftSummarySheet';
 import { useTimeClock } from './useTimeClock';
@@ -68,6 +69,7 @@ function TimeClock({ job }: { job: Job }) {
         onBreakPaid={clock.setBreakPaid}
         onDiscard={clock.discard}
       />
+      <PlanRows plan={clock.plan} />
       <PayPeriodRow job={job} />
       <ShiftDetailsFields
         job={job}

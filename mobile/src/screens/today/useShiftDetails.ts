@@ -12,21 +12,29 @@ import { useRecordStore } from '../../providers/StoreProvider';
 import { useUnsavedInput } from '../../providers/UnsavedInputProvider';
 import { describeOpenShift, type ShiftDetails } from '../../store/clockActions';
 
-/** The type, rate and note of the open shift, or of the next one. While clocked in, each change is saved. */
-export function useShiftDetails(job: Job, openShift: Shift | null) {
+/**
+ * The type, rate and note of the open shift, or of the next one, which start as
+ * its plan's. While clocked in, each change is saved.
+ */
+export function useShiftDetails(
+  job: Job,
+  openShift: Shift | null,
+  duePlan?: Shift,
+) {
   const store = useRecordStore();
   const attempt = useAttempt();
   const [entered, setEntered] = useState<Partial<ShiftDetails>>({});
+  const base = openShift ?? (duePlan?.jobId === job.id ? duePlan : undefined);
   // A rate chosen before clocking in may since have gone, with its job or with premium.
   const chosenRate = choosableRates(job, useToday(), useIsPremium()).find(
-    ({ id }) => id === entered.rateId,
+    ({ id }) => id === (entered.rateId ?? base?.rateId),
   );
   const details: ShiftDetails = {
-    type: entered.type ?? openShift?.type ?? 'normal',
-    note: entered.note ?? openShift?.note ?? '',
+    type: entered.type ?? base?.type ?? 'normal',
+    note: entered.note ?? base?.note ?? '',
     rateId: openShift?.rateId ?? chosenRate?.id ?? job.defaultRateId,
   };
-  useUnsavedInput(details.note !== (openShift?.note ?? ''));
+  useUnsavedInput(details.note !== (base?.note ?? ''));
 
   function changeDetails(change: Partial<ShiftDetails>) {
     setEntered({ ...entered, ...change });

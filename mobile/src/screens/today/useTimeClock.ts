@@ -16,6 +16,7 @@ import {
 } from '../../store/clockActions';
 import { ShiftRefusal } from '../../store/ShiftRefusal';
 import { openShiftSlot } from '../../store/slots';
+import { useJobOfDuePlan, usePlan } from './usePlan';
 import { useShiftDetails } from './useShiftDetails';
 
 /** A moment that the time clock records. */
@@ -33,9 +34,12 @@ export function useTimeClock(job: Job) {
   const { haptics } = useServices();
   const attempt = useAttempt();
   const openShift = useSlot(openShiftSlot);
+  const plan = usePlan(openShift);
+  useJobOfDuePlan(plan.due);
   const { details, changeDetails, resetDetails } = useShiftDetails(
     job,
     openShift,
+    plan.due,
   );
   const [question, setQuestion] = useState<TimeQuestion>();
   const [justFinished, setJustFinished] = useState<Shift>();
@@ -79,6 +83,7 @@ export function useTimeClock(job: Job) {
 
   return {
     openShift,
+    plan,
     details,
     changeDetails,
     punch: (punch: Punch) => attempt(() => punchOrAskWhen(punch)),

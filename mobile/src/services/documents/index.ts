@@ -14,6 +14,7 @@ interface Paper {
 export interface Documents {
   savePdf(name: string, html: string, paper: Paper): Promise<string>;
   saveWorkbook(name: string, base64: string): Promise<string>;
+  saveCalendar(name: string, text: string): Promise<string>;
   /** Opens the share sheet. Closing it is no error. */
   share(uri: string): Promise<void>;
   /** Removes every exported file. */
@@ -29,6 +30,8 @@ export function createDeviceDocuments(): Documents {
       ),
     saveWorkbook: (name, base64) =>
       replaceExport(name, 'xlsx', path => writeFile(path, base64, 'base64')),
+    saveCalendar: (name, text) =>
+      replaceExport(name, 'ics', path => writeFile(path, text, 'utf8')),
     async share(uri) {
       await Share.open({ url: uri, failOnCancel: false });
     },

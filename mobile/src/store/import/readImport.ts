@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { v4 as newId } from 'uuid';
 import {
   readTimesheet,
@@ -34,6 +35,8 @@ export async function readImport(
   const context = {
     zone: store.clock.zone(),
     now: store.clock.now(),
+    latestStart: store.clock.now(),
+    unnamedJob: i18next.t('importing.unnamedJob'),
     weekStartsOn,
     jobs: await store.read(jobsSlot),
     newId: () => `${idPrefix}${made++}`,

@@ -1,16 +1,18 @@
 import {
   findShiftProblem,
   type FinishedShift,
-  type Instant,
   type Shift,
 } from '@shiftworth/records';
-import type { SkipReason } from '../types';
+import type { ImportContext, SkipReason } from '../types';
 
 /**
  * Gives the function that checks shifts, which must come oldest first. Each can
  * then only meet the last one taken and the next one stored, so the work is linear.
  */
-export function shiftChecker(stored: Shift[], now: Instant) {
+export function shiftChecker(
+  stored: Shift[],
+  { now, latestStart = Infinity }: ImportContext,
+) {
   // Under any job, since an earlier import may have been pointed at another.
   const storedTimes = new Set(stored.map(timesOf));
   const lastTaken = new Map<string, Shift>();
@@ -34,6 +36,9 @@ export function shiftChecker(stored: Shift[], now: Instant) {
   return (shift: FinishedShift): SkipReason | undefined => {
     if (storedTimes.has(timesOf(shift))) {
       return 'alreadyStored';
+    }
+    if (shift.start > latestStart) {
+      return 'inFuture';
     }
     const last = lastTaken.get(shift.jobId);
     if (last?.start === shift.start && last.end === shift.end) {

@@ -6,6 +6,7 @@ const twice = (week, options?) => daysOf([...week, ...week], options);
 const forecast = (finished, jobs = [aJob()], more = {}) =>
   forecastMonth(jobs, {
     finished,
+    planned: [],
     openShift: null,
     today: '2026-03-16',
     now: at('2026-03-16 09:00'),
@@ -85,4 +86,30 @@ test.each([
     basis: null,
     expected: { shifts: 0 },
   });
+});
+
+test('planned shifts count without any history', () => {
+  const planned = daysOf([8, 8, 8], { date: '2026-03-23' });
+  expect(forecast([], [aJob()], { planned })).toMatchObject({
+    earned: { pay: 0 },
+    expected: { pay: 480 },
+  });
+});
+
+test('a rota’s days off are not filled from the pattern', () => {
+  const planned = daysOf([8, 8, 8, 8, 0, 0, 0, 0, 8, 8, 8, 8], {
+    date: '2026-03-16',
+  });
+  expect(forecast(twice(WEEK), [aJob()], { planned }).expected.shifts).toBe(8);
+});
+
+test('one planned Saturday comes on top of the pattern', () => {
+  const planned = [aShift({ date: '2026-03-21' })];
+  expect(forecast(twice(WEEK), [aJob()], { planned }).expected.pay).toBe(2160);
+});
+
+test('a planned shift that is being worked counts once', () => {
+  const planned = [aShift({ date: '2026-03-16', to: '16:00' })];
+  const openShift = aShift({ date: '2026-03-16', from: '08:30', to: null });
+  expect(forecast([], [aJob()], { planned, openShift }).total.pay).toBe(150);
 });

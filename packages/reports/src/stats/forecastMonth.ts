@@ -1,34 +1,17 @@
 import {
-  datesIn,
   isWithin,
   localDateOf,
   periodOf,
   priceShifts,
-  pricingRange,
   totalsOf,
   type PricedShift,
   type Totals,
 } from '@shiftworth/pay';
-import {
-  LONGEST_SHIFT_MS,
-  type DateRange,
-  type Instant,
-  type Job,
-  type LocalDate,
-  type Shift,
-} from '@shiftworth/records';
-import { expectedShifts } from './expectedShifts';
-import { moveShift } from './moveShift';
+import type { DateRange, Job, LocalDate } from '@shiftworth/records';
+import { outlookOf, type Records } from './outlookOf';
 import { recentRange } from './recentRange';
 import { salaryIn } from './salaryIn';
-import { workPatternOf, type WorkPattern } from './workPatternOf';
-
-interface Records {
-  finished: readonly Shift[];
-  openShift: Shift | null;
-  today: LocalDate;
-  now: Instant;
-}
+import type { WorkPattern } from './workPatternOf';
 
 export interface Forecast {
   total: Totals;
@@ -38,7 +21,8 @@ export interface Forecast {
   expected: Totals;
   /** The shifts that the patterns come from. Null when no job has one. */
   basis: { shifts: number; since: LocalDate } | null;
-  /** Current jobs with too little recent history to project. */
+  plannedCount: number;
+  /** Current jobs with no plan, and too little recent history to project. */
   jobsWithoutPattern: Job[];
 }
 
@@ -67,43 +51,14 @@ export function forecastMonth(
     earned: besideSalary(priced.filter(({ shift }) => !toCome.has(shift))),
     expected: besideSalary(priced.filter(({ shift }) => toCome.has(shift))),
     basis: basisOf(outlooks.flatMap(({ pattern }) => pattern ?? [])),
+    plannedCount: outlooks
+      .flatMap(({ plans }) => plans)
+      .filter(({ start, zone }) => isWithin(localDateOf(start, zone), month))
+      .length,
     jobsWithoutPattern: outlooks
-      .filter(({ pattern }) => !pattern)
+      .filter(({ pattern, plans }) => !pattern && plans.length === 0)
       .map(({ job }) => job),
   };
-}
-
-function outlookOf(job: Job, { finished, openShift, today, now }: Records) {
-  const own = finished.filter(({ jobId }) => jobId === job.id);
-  const pattern = workPatternOf(own, today);
-  const running =
-    openShift?.jobId === job.id ? [onceFinished(openShift, pattern, now)] : [];
-  const taken = new Set(
-    [...own, ...running].map(({ start, zone }) => localDateOf(start, zone)),
-  );
-  // Runs past the month's end, since a weekly salary is shared with the days there.
-  const { to } = pricingRange([job], monthOf(today));
-  const remaining = datesIn({ from: today, to }).filter(
-    date => !taken.has(date),
-  );
-  const expected = pattern ? expectedShifts(pattern, remaining) : [];
-  return { job, pattern, shifts: [...running, ...expected] };
-}
-
-/** The shift on the clock lasts as long as a middling one of its type, or else until now. */
-function onceFinished(
-  open: Shift,
-  pattern: WorkPattern | null,
-  now: Instant,
-): Shift {
-  const lengthOf = ({ start, end }: Shift) => (end ?? now) - start;
-  const alike = (pattern?.days.flat() ?? [])
-    .filter(({ type }) => type === open.type)
-    .sort((a, b) => lengthOf(a) - lengthOf(b));
-  const usual = alike[Math.floor(alike.length / 2)];
-  return usual && lengthOf(usual) > lengthOf(open)
-    ? { ...moveShift(usual, open.start), rateId: open.rateId, zone: open.zone }
-    : { ...open, end: Math.min(now, open.start + LONGEST_SHIFT_MS) };
 }
 
 function besideSalary(priced: PricedShift[]): Totals {

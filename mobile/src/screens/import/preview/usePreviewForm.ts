@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import type { Preview } from '@shiftworth/import';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSettings } from '../../../hooks/useSettings';
+import type { AppRoutes } from '../../../navigation/routes';
 import { useRecordStore } from '../../../providers/StoreProvider';
 import type { Reading } from '../../../store/import/readImport';
 import { saveImport } from '../../../store/import/saveImport';
@@ -16,7 +18,10 @@ export function usePreviewForm(flow: ImportFlow, reading: Reading<Preview>) {
   const store = useRecordStore();
   const toast = useToast();
   const settings = useSettings();
-  const [currency, setCurrency] = useState(settings.currency);
+  const { params } = useRoute<RouteProp<AppRoutes, 'Import'>>();
+  const [currency, setCurrency] = useState(
+    params.currency ?? settings.currency,
+  );
   const { jobs } = reading.outcome;
   const form = useSchemaForm(newJobsSchema(jobs), blankNewJobsForm(jobs));
 

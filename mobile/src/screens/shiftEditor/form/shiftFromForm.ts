@@ -10,6 +10,8 @@ export interface Subject {
   zone: string;
   /** Missing while the shift is new. */
   saved?: Shift;
+  /** The saved shift is a plan. */
+  planned?: boolean;
 }
 
 /**
