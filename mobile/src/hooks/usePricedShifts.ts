@@ -10,7 +10,7 @@ import { jobsSlot, shiftIndexSlot } from '../store/slots';
 import { useShiftsToPrice } from './useShiftsToPrice';
 import { useSlot, type Loadable } from './useSlot';
 
-export const ALL_TIME: DateRange = { from: '1900-01-01', to: '9999-12-31' };
+export const ALL_TIME: DateRange = { from: '1900-01-01', to: '2999-12-31' };
 
 /** The finished shifts of a range in start order, priced within their whole weeks and salary periods. */
 export function usePricedShifts({

@@ -8,11 +8,15 @@ import { jobSchema, rateAmountOn, shiftSchema } from '@shiftworth/records';
 import { aJob, aShift, at } from '../../../test/builders';
 import { MAX_FILE_BYTES, readTimesheet } from '.';
 
-function read(text, { answers = {}, jobs = [], stored = [], onProgress } = {}) {
+function read(
+  text,
+  { answers = {}, jobs = [], stored = [], latestStart, onProgress } = {},
+) {
   let ids = stored.length * 100;
   const context = {
     zone: 'Europe/London',
     now: at('2026-12-01 12:00'),
+    latestStart,
     weekStartsOn: 0,
     jobs,
     newId: () => `id-${ids++}`,
@@ -336,4 +340,12 @@ describe('jobs', () => {
       ),
     ).toEqual([25, 20, 25, 20, 21]);
   });
+});
+
+test('a row that has not been worked yet is skipped', async () => {
+  const text = 'Date,Start,End\n2026-03-16,09:00,17:00\n2026-03-17,09:00,17:00';
+  expect(await outcome(text, { latestStart: at('2026-03-16 20:00') })).toEqual([
+    DAY,
+    '3 inFuture',
+  ]);
 });
