@@ -11,3 +11,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// React records a stack for each element, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 10;
+
+// Icons are hidden from screen readers, and so from queries. Drawing them only takes time.
+jest.mock('../../mobile/src/ui/Icon', () => ({ Icon: () => null }));
