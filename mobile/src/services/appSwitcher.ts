@@ -1,4 +1,4 @@
-import { androidLock } from './androidLock';
+import { NativeModules, Platform } from 'react-native';
 
 export interface AppSwitcher {
   /** Stops Android picturing the app, which it does before a cover can be drawn. */
@@ -6,5 +6,9 @@ export interface AppSwitcher {
 }
 
 export const deviceAppSwitcher: AppSwitcher = {
-  hideContent: hidden => androidLock?.hideInRecents(hidden),
+  hideContent(hidden) {
+    if (Platform.OS === 'android') {
+      NativeModules.AppLock.hideInRecents(hidden);
+    }
+  },
 };

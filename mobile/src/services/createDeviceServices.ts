@@ -1,7 +1,7 @@
 import type { Services } from '.';
 import { deviceAppSwitcher } from './appSwitcher';
 import { billingWithoutStore } from './billing';
-import { deviceBiometrics } from './biometrics';
+import { createDeviceBiometrics } from './biometrics';
 import { deviceClock } from './clock';
 import { createDeviceCloud } from './cloud/createDeviceCloud';
 import { DateTimeDialog } from './DateTimeDialog';
@@ -26,7 +26,7 @@ export function createDeviceServices(): Services {
     reminders: createDeviceReminders(),
     splash: deviceSplash,
     keystore: deviceKeystore,
-    biometrics: deviceBiometrics,
+    biometrics: createDeviceBiometrics(),
     appSwitcher: deviceAppSwitcher,
     uptime: deviceUptime,
     documents: createDeviceDocuments(),

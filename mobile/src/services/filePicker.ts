@@ -9,7 +9,7 @@ import {
 import BlobUtil from 'react-native-blob-util';
 import { stat } from 'react-native-fs';
 import { MAX_FILE_BYTES, TimesheetError } from '@shiftworth/import';
-import { removeIfThere } from './media/attachmentFiles';
+import { pathOfUri, removeIfThere } from './localFiles';
 
 export interface TextFile {
   name: string;
@@ -44,7 +44,7 @@ export const deviceFilePicker: FilePicker = {
     } finally {
       // iOS hands over a copy. Android hands over the user's own file.
       if (Platform.OS === 'ios') {
-        await removeIfThere(pathOf(file.uri));
+        await removeIfThere(pathOfUri(file.uri));
       }
     }
   },
@@ -78,7 +78,7 @@ async function readText(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  const path = pathOf(copy.localUri);
+  const path = pathOfUri(copy.localUri);
   try {
     // Some Android providers do not know a file's size until it is copied.
     refuseLarge((await stat(path)).size);
@@ -99,8 +99,4 @@ function refuseLarge(bytes: number) {
   if (bytes > MAX_FILE_BYTES) {
     throw new TimesheetError('tooLarge');
   }
-}
-
-function pathOf(uri: string): string {
-  return decodeURIComponent(uri.replace(/^file:\/+/, '/'));
 }

@@ -3,16 +3,18 @@ import {
   exists,
   mkdir,
   moveFile,
+  readdir,
   readFile,
-  unlink,
   writeFile,
 } from 'react-native-fs';
 import { v4 as newId } from 'uuid';
+import { pathOfUri, removeIfThere } from '../localFiles';
 
 /** The diary's photos and clips, each known by its bare file name. */
 export interface AttachmentFiles {
   /** Moves a temporary file to where it lasts. */
   keep(temporaryUri: string, name: string): Promise<void>;
+  list(): Promise<string[]>;
   /** Null if the file is not on this phone. */
   uriOf(name: string): Promise<string | null>;
   /** The file's content, in base64. */
@@ -34,12 +36,6 @@ export async function preparePath(name: string): Promise<string> {
   return pathOf(name);
 }
 
-export async function removeIfThere(path: string): Promise<void> {
-  if (await exists(path)) {
-    await unlink(path);
-  }
-}
-
 async function write(name: string, base64: string): Promise<void> {
   const unfinished = await preparePath(`${newId()}.part`);
   try {
@@ -56,7 +52,8 @@ async function write(name: string, base64: string): Promise<void> {
 
 export const deviceAttachmentFiles: AttachmentFiles = {
   keep: async (temporaryUri, name) =>
-    moveFile(decodeURIComponent(temporaryUri), await preparePath(name)),
+    moveFile(pathOfUri(temporaryUri), await preparePath(name)),
+  list: async () => ((await exists(FOLDER)) ? readdir(FOLDER) : []),
   uriOf: async name =>
     (await exists(pathOf(name))) ? `file://${encodeURI(pathOf(name))}` : null,
   read: name => readFile(pathOf(name), 'base64'),

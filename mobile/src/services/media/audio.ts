@@ -1,3 +1,4 @@
+import { NativeModules } from 'react-native';
 import Sound, { type AudioSet } from 'react-native-nitro-sound';
 import { preparePath } from './attachmentFiles';
 
@@ -36,8 +37,11 @@ export const deviceAudio: ClipAudio = {
     Sound.addRecordBackListener(event => onProgress(event.currentPosition));
     // In the diary's folder, so that a wipe also takes a clip that a crash cut short.
     await Sound.startRecorder(await preparePath('recording.m4a'), SPEECH);
+    // A screen that sleeps sends the app to the background, which ends the clip.
+    NativeModules.KeepAwake.keepAwake(true);
   },
   stopRecording() {
+    NativeModules.KeepAwake.keepAwake(false);
     Sound.removeRecordBackListener();
     return Sound.stopRecorder();
   },

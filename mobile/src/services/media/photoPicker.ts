@@ -1,10 +1,12 @@
+import { NativeModules, Platform } from 'react-native';
+import { CachesDirectoryPath, readdir } from 'react-native-fs';
 import {
   launchCamera,
   launchImageLibrary,
   type Asset,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import { removeIfThere } from './attachmentFiles';
+import { pathOfUri, removeIfThere } from '../localFiles';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -23,34 +25,61 @@ const OPTIONS: OptionsCommon = {
   quality: 0.7,
 };
 
+const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+
 export const devicePhotoPicker: PhotoPicker = {
   async pick(source, limit) {
-    const {
-      assets = [],
-      errorCode,
-      errorMessage,
-    } = source === 'camera'
-      ? await launchCamera(OPTIONS)
-      : await launchImageLibrary({ ...OPTIONS, selectionLimit: limit });
-    if (errorCode) {
-      throw new Error(errorMessage ?? errorCode);
-    }
+    const assets = await launch(source, limit);
     const uris = assets.flatMap(({ uri }) => uri ?? []);
-    // When Android cannot scale a photo it hands over the original, location and all.
-    if (!assets.every(isDownsized)) {
-      await discard(uris);
-      throw new Error('A photo could not be downsized.');
+    let kept: string[] = [];
+    try {
+      await Promise.all(assets.map(refuseOriginal));
+      // Older Android pickers ignore the limit.
+      kept = uris.slice(0, limit);
+      return kept;
+    } finally {
+      await discardAllBut(kept, uris);
     }
-    // Older Android pickers ignore the limit.
-    await discard(uris.slice(limit));
-    return uris.slice(0, limit);
   },
 };
 
-function isDownsized({ width = 0, height = 0 }: Asset): boolean {
-  return width > 0 && Math.max(width, height) <= LONGEST_SIDE;
+async function launch(source: PhotoSource, limit: number): Promise<Asset[]> {
+  const { assets, errorCode, errorMessage } =
+    source === 'camera'
+      ? await launchCamera(OPTIONS)
+      : await launchImageLibrary({ ...OPTIONS, selectionLimit: limit });
+  if (errorCode) {
+    throw new Error(errorMessage ?? errorCode);
+  }
+  return assets ?? [];
 }
 
-function discard(uris: string[]) {
-  return Promise.all(uris.map(uri => removeIfThere(decodeURIComponent(uri))));
+/** When Android cannot encode a photo it silently hands over the original. */
+async function refuseOriginal({ uri = '', width = 0, height = 0 }: Asset) {
+  if (width <= 0 || Math.max(width, height) > LONGEST_SIDE) {
+    throw new Error('A photo could not be downsized.');
+  }
+  if (
+    Platform.OS === 'android' &&
+    (await NativeModules.PhotoLocation.hasLocation(pathOfUri(uri)))
+  ) {
+    throw new Error('A photo kept its location.');
+  }
+}
+
+async function discardAllBut(kept: string[], picked: string[]) {
+  const paths =
+    Platform.OS === 'android' ? await androidCopies() : picked.map(pathOfUri);
+  const keptPaths = kept.map(pathOfUri);
+  await Promise.all(
+    paths.filter(path => !keptPaths.includes(path)).map(removeIfThere),
+  );
+}
+
+/** Beside each photo, the picker leaves a copy of its original that it does not report. */
+async function androidCopies(): Promise<string[]> {
+  const names = await readdir(CachesDirectoryPath);
+  return names
+    .filter(name => name.startsWith(ANDROID_COPY_PREFIX))
+    .map(name => `${CachesDirectoryPath}/${name}`);
 }

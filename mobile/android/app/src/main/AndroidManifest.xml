@@ -21,6 +21,9 @@
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
+    <!-- Otherwise the store would take the permission to mean that the app needs one. -->
+    <uses-feature android:name="android.hardware.microphone" android:required="false" />
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
