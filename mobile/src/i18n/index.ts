@@ -1,6 +1,3 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill-force';
-import '@formatjs/intl-pluralrules/locale-data/en';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
@@ -12,6 +9,8 @@ declare module 'i18next' {
 }
 
 i18next.use(initReactI18next).init({
+  // Hermes has no Intl.PluralRules, so i18next tells only one from other.
+  // That suits English. Another language, or an ordinal, needs a polyfill.
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
