@@ -18,8 +18,6 @@ function run(command, args) {
 /**
  * Compiles a store release's JavaScript to Hermes bytecode, which needs neither
  * platform's SDK, and returns its size. Run from the repository's root.
- *
- * @param {'android' | 'ios'} platform
  */
 export function buildRelease(platform) {
   const bundle = path.resolve(`node_modules/.cache/release/${platform}.js`);

@@ -1,0 +1,4 @@
+export function buildRelease(platform: 'android' | 'ios'): {
+  bytes: number;
+  sourceMap: string;
+};
