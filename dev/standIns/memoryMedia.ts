@@ -50,6 +50,7 @@ function createMemoryFiles() {
     },
     uriOf: async (name: string) =>
       names.has(name) ? `memory://${name}` : null,
+    list: async () => [...names.keys()],
     async remove(name: string) {
       names.delete(name);
     },

@@ -1,9 +1,9 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
-import { at, daysOf } from '../../../test/builders';
+import { aJob, at, daysOf } from '../../../test/builders';
 import { clockIn, clockOut, endBreak, startBreak } from './clockActions';
 import { openRecordStore } from './openRecordStore';
 import { fileShift } from './shiftDays';
-import { openShiftSlot, shiftDaySlot } from './slots';
+import { jobsSlot, openShiftSlot, shiftDaySlot } from './slots';
 
 const DETAILS = { rateId: 'rate', type: 'normal', note: '' };
 let now;
@@ -21,6 +21,7 @@ beforeEach(async () => {
     now: () => now,
     zone: () => 'Europe/London',
   });
+  await store.change(draft => draft.write(jobsSlot, [aJob()]));
   await clockIn(store, 'job', DETAILS);
   setTime('12:00');
 });

@@ -1,5 +1,6 @@
 import { v4 as newId } from 'uuid';
 import { openBreakOf, type Instant, type Shift } from '@shiftworth/records';
+import { checkShift, latestEndOf } from './checkShift';
 import type { RecordStore } from './core/recordStore';
 import {
   begin,
@@ -9,7 +10,6 @@ import {
   reviseOpenShift,
   withBreakEnded,
 } from './openShift';
-import { checkShift } from './shiftDays';
 import { openShiftSlot } from './slots';
 
 // Repeating an action changes nothing, which is what makes a double tap harmless.
@@ -42,7 +42,7 @@ export function moveClockIn(store: RecordStore, at: Instant) {
     if (open) {
       const now = store.clock.now();
       const moved = { ...open, start: notAfter(now, at), updatedAt: now };
-      await checkShift(draft, moved, now);
+      await checkShift(draft, moved, latestEndOf(open, now));
       draft.write(openShiftSlot, moved);
     }
   });

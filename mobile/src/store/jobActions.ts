@@ -4,7 +4,7 @@ import { Failure } from '../i18n/Failure';
 import type { Draft } from './core/draft';
 import type { RecordStore } from './core/recordStore';
 import { payslipChecksSlot } from './payslipActions';
-import { readAllPlanned, unplanShift } from './planned/plannedDays';
+import { unplanWhere } from './planned/plannedDays';
 import { dropTemplates } from './rota/rotaActions';
 import { readAllShifts, unfileShifts } from './shiftDays';
 import { activeJobIdSlot, jobsSlot, openShiftSlot } from './slots';
@@ -42,11 +42,7 @@ export function deleteJob(store: RecordStore, jobId: string) {
       draft,
       shifts.filter(shift => shift.jobId === jobId),
     );
-    for (const shift of await readAllPlanned(draft)) {
-      if (shift.jobId === jobId) {
-        await unplanShift(draft, shift);
-      }
-    }
+    await unplanWhere(draft, plan => plan.jobId === jobId);
     await dropTemplates(draft, template => template.jobId === jobId);
     await draft.update(payslipChecksSlot, checks =>
       checks.filter(check => check.jobId !== jobId),

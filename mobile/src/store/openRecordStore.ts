@@ -2,7 +2,7 @@ import type { Clock } from '../services/clock';
 import type { KeyValueStorage } from '../services/storage';
 import { refuseNewerFormat } from './core/disk';
 import { createRecordStore, type RecordStore } from './core/recordStore';
-import { LAUNCH_SLOTS } from './slots';
+import { LAUNCH_SLOTS } from './launchSlots';
 
 export async function openRecordStore(
   storage: KeyValueStorage,

@@ -1,7 +1,6 @@
 import { v4 as newId } from 'uuid';
 import { localDateOf } from '@shiftworth/pay';
 import {
-  findShiftProblem,
   inForce,
   wholeSecond,
   withAutomaticBreak,
@@ -13,11 +12,11 @@ import {
 } from '@shiftworth/records';
 import { Failure } from '../i18n/Failure';
 import type { Clock } from '../services/clock';
+import { checkBesideOpen, checkShift, requireRates } from './checkShift';
 import type { Draft } from './core/draft';
 import type { RecordStore } from './core/recordStore';
 import { takeOverPlans } from './planned/plannedDays';
-import { checkShift, fileShift } from './shiftDays';
-import { ShiftRefusal } from './ShiftRefusal';
+import { fileShift } from './shiftDays';
 import { jobsSlot, openShiftSlot } from './slots';
 
 // The steps that the clock actions are made of.
@@ -69,7 +68,7 @@ export async function finish(
 
   draft.write(openShiftSlot, null);
   await fileShift(draft, finished, now);
-  await takeOverPlans(draft, finished, now);
+  await takeOverPlans(draft, [finished], now);
   return finished;
 }
 
@@ -84,10 +83,8 @@ export function reviseOpenShift(
     }
     const now = store.clock.now();
     const revised = { ...open, ...revise(open, now), updatedAt: now };
-    const problem = findShiftProblem(revised, [], now);
-    if (problem) {
-      throw new ShiftRefusal(problem);
-    }
+    await requireRates(draft, [revised]);
+    checkBesideOpen(revised, null, now);
     draft.write(openShiftSlot, revised);
   });
 }

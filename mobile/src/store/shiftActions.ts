@@ -1,10 +1,9 @@
 import type { Shift } from '@shiftworth/records';
-import { Failure } from '../i18n/Failure';
+import { undoSlot } from './backup/undoSlots';
 import type { RecordStore } from './core/recordStore';
 import type { SlotReader } from './core/slot';
 import { takeOverPlans } from './planned/plannedDays';
-import { fileShift, unfileShift } from './shiftDays';
-import { jobsSlot } from './slots';
+import { fileShift, readAllShifts, unfileShifts } from './shiftDays';
 
 /** Adds a finished shift, in place of `previous` when it is an edit. */
 export function saveShift(
@@ -13,24 +12,26 @@ export function saveShift(
   previous: Shift = shift,
 ) {
   return store.change(async draft => {
-    await requireJob(draft, shift);
     const now = store.clock.now();
-    await unfileShift(draft, previous);
+    if (!(await unfileShifts(draft, [previous, shift]))) {
+      await unfileShifts(draft, await restoredCopiesOf(store.disk, previous));
+    }
     await fileShift(draft, { ...shift, updatedAt: now }, now);
-    await takeOverPlans(draft, shift, now);
+    await takeOverPlans(draft, [shift], now);
   });
 }
 
 export function deleteShift(store: RecordStore, shift: Shift) {
-  return store.change(draft => unfileShift(draft, shift));
+  return store.change(async draft => {
+    await unfileShifts(draft, [shift]);
+  });
 }
 
-/** An Undo can come after the shift's job has been deleted. */
-export async function requireJob(
-  reader: SlotReader,
-  { jobId }: Shift,
-): Promise<void> {
-  if (!(await reader.read(jobsSlot)).some(({ id }) => id === jobId)) {
-    throw new Failure('failures.jobGone');
-  }
+/** An Undo or an open editor can outlive a restore, which may have put its shift on any other day. */
+async function restoredCopiesOf(disk: SlotReader, { id, updatedAt }: Shift) {
+  const wasEverSaved = updatedAt > 0;
+  const restore = wasEverSaved && (await disk.read(undoSlot));
+  return restore && restore.replacedAt >= updatedAt
+    ? (await readAllShifts(disk)).filter(shift => shift.id === id)
+    : [];
 }

@@ -1,54 +1,16 @@
-import { addDays, datesIn, localDateOf } from '@shiftworth/pay';
-import {
-  findShiftProblem,
-  LONGEST_SHIFT_MS,
-  type DateRange,
-  type Instant,
-  type LocalDate,
-  type Shift,
-} from '@shiftworth/records';
+import { addDays, datesIn } from '@shiftworth/pay';
+import type { DateRange, Instant, Shift } from '@shiftworth/records';
+import { checkShift, checkShifts } from './checkShift';
 import type { Draft } from './core/draft';
 import type { Slot, SlotReader } from './core/slot';
-import { ShiftRefusal } from './ShiftRefusal';
-import { openShiftSlot, shiftDaySlot, shiftIndexSlot } from './slots';
-
-export function storageDayOf(instant: Instant): LocalDate {
-  return localDateOf(instant, 'UTC');
-}
-
-/** The storage days on which a shift that overlaps this one could start. */
-export function daysAround({ start }: Shift): LocalDate[] {
-  return datesIn({
-    from: storageDayOf(start - LONGEST_SHIFT_MS),
-    to: storageDayOf(start + LONGEST_SHIFT_MS),
-  });
-}
+import { shiftDaySlot, shiftIndexSlot } from './slots';
+import { byStorageDay } from './storageDays';
 
 /** The slots that hold every shift of these local days, whatever its time zone. */
 export function shiftSlotsFor({ from, to }: DateRange): Slot<Shift[]>[] {
   return datesIn({ from: addDays(from, -1), to: addDays(to, 1) }).map(
     shiftDaySlot,
   );
-}
-
-/** Throws a `ShiftRefusal` if the shift breaks a rule, by itself or beside the stored ones. */
-export async function checkShift(
-  reader: SlotReader,
-  shift: Shift,
-  now: Instant,
-): Promise<void> {
-  const finished = (
-    await reader.readAll(daysAround(shift).map(shiftDaySlot))
-  ).flat();
-  const open = await reader.read(openShiftSlot);
-  const problem = findShiftProblem(
-    shift,
-    open ? [...finished, open] : finished,
-    now,
-  );
-  if (problem) {
-    throw new ShiftRefusal(problem);
-  }
 }
 
 /** With `fileShifts`, the only way a new or edited shift gets into storage. */
@@ -67,42 +29,21 @@ export async function fileShifts(
   shifts: Shift[],
   now: Instant,
 ): Promise<void> {
-  const open = await draft.read(openShiftSlot);
-  const added = new Set(shifts);
-  const inOrder = (await readAllShifts(draft))
-    .concat(shifts)
-    .sort((a, b) => a.start - b.start);
-  for (const ofJob of grouped(inOrder, ({ jobId }) => jobId).values()) {
-    ofJob.forEach((shift, at) => {
-      // In order of start, any overlap shows between two that are next to each other.
-      const neighbours = [ofJob[at - 1], ofJob[at + 1], open].flatMap(
-        other => other ?? [],
-      );
-      const problem =
-        added.has(shift) && findShiftProblem(shift, neighbours, now);
-      if (problem) {
-        throw new ShiftRefusal(problem);
-      }
-    });
-  }
+  await checkShifts(draft, shifts, await readAllShifts(draft), now);
   await addToDays(draft, shifts);
 }
 
-/** Takes a finished shift out of storage. Does nothing if it is not there. */
-export function unfileShift(draft: Draft, shift: Shift): Promise<void> {
-  return unfileShifts(draft, [shift]);
-}
-
+/** Takes finished shifts out of storage. Resolves to whether any of them was there. */
 export async function unfileShifts(
   draft: Draft,
   shifts: Shift[],
-): Promise<void> {
+): Promise<boolean> {
   const ids = new Set(shifts.map(({ id }) => id));
   const slots = [...byStorageDay(shifts).keys()].map(shiftDaySlot);
   const stored = await draft.readAll(slots);
   const removed = stored.flat().filter(({ id }) => ids.has(id));
   if (removed.length === 0) {
-    return;
+    return false;
   }
   slots.forEach((slot, at) =>
     draft.write(
@@ -114,6 +55,7 @@ export async function unfileShifts(
     days,
     countByJob: recounted(countByJob, removed, -1),
   }));
+  return true;
 }
 
 export async function readAllShifts(reader: SlotReader): Promise<Shift[]> {
@@ -128,15 +70,11 @@ export async function replaceAllShifts(
   draft: Draft,
   shifts: Shift[],
 ): Promise<void> {
-  for (const { start } of await readAllShifts(draft)) {
-    draft.write(shiftDaySlot(storageDayOf(start)), []);
+  for (const day of byStorageDay(await readAllShifts(draft)).keys()) {
+    draft.write(shiftDaySlot(day), []);
   }
   draft.write(shiftIndexSlot, shiftIndexSlot.empty);
   await addToDays(draft, shifts);
-}
-
-export function byStorageDay(shifts: Shift[]): Map<LocalDate, Shift[]> {
-  return grouped(shifts, ({ start }) => storageDayOf(start));
 }
 
 async function addToDays(draft: Draft, shifts: Shift[]): Promise<void> {
@@ -166,15 +104,4 @@ function recounted(
     counts[jobId] = (counts[jobId] ?? 0) + step;
   }
   return counts;
-}
-
-function grouped(shifts: Shift[], keyOf: (shift: Shift) => string) {
-  const groups = new Map<string, Shift[]>();
-  for (const shift of shifts) {
-    const key = keyOf(shift);
-    const group = groups.get(key) ?? [];
-    group.push(shift);
-    groups.set(key, group);
-  }
-  return groups;
 }

@@ -12,13 +12,8 @@ import {
   type Settings,
   type Shift,
 } from '@shiftworth/records';
-import { accountSlot } from './account/accountSlot';
-import { backupSlot } from './backup/backupSlot';
-import { communitySlot } from './community/communitySlot';
-import { changeCountSlot, changedAtSlot } from './core/changeCountSlot';
+import { canBePriced } from './canBePriced';
 import type { Slot } from './core/slot';
-import { lockSlot } from './lock/lockSlot';
-import { plannedDaysSlot, reminderChoicesSlot } from './planned/plannedSlots';
 
 /** Null until onboarding is done. */
 export const settingsSlot: Slot<Settings | null> = {
@@ -40,6 +35,8 @@ export const openShiftSlot: Slot<Shift | null> = {
   isBackedUp: true,
   schema: shiftSchema.nullable(),
   empty: null,
+  isUsable: (shift, valueOf) =>
+    !shift || canBePriced(valueOf(jobsSlot), [shift]),
 };
 
 /** The job that Today clocks in to. */
@@ -69,33 +66,18 @@ export const shiftIndexSlot: Slot<z.infer<typeof shiftIndexSchema>> = {
   empty: { days: null, countByJob: {} },
 };
 
-const shiftListSchema = z.array(shiftSchema);
-const NO_SHIFTS: Shift[] = [];
+const shiftList: Omit<Slot<Shift[]>, 'key'> = {
+  isBackedUp: true,
+  schema: z.array(shiftSchema),
+  empty: [],
+  isUsable: (shifts, valueOf) => canBePriced(valueOf(jobsSlot), shifts),
+};
+
+export function shiftListSlot(key: string): Slot<Shift[]> {
+  return { key, ...shiftList };
+}
 
 /** The finished shifts that start on one day in UTC. */
 export function shiftDaySlot(day: LocalDate): Slot<Shift[]> {
-  return {
-    key: `shifts/${day}`,
-    isBackedUp: true,
-    schema: shiftListSchema,
-    empty: NO_SHIFTS,
-  };
+  return shiftListSlot(`shifts/${day}`);
 }
-
-/** Read before the first screen. None of them grows with the history. */
-export const LAUNCH_SLOTS: Slot<unknown>[] = [
-  settingsSlot,
-  jobsSlot,
-  openShiftSlot,
-  activeJobIdSlot,
-  shiftIndexSlot,
-  premiumUntilSlot,
-  plannedDaysSlot,
-  reminderChoicesSlot,
-  accountSlot,
-  backupSlot,
-  changeCountSlot,
-  changedAtSlot,
-  communitySlot,
-  lockSlot,
-];

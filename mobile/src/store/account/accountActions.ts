@@ -2,6 +2,7 @@ import { Failure } from '../../i18n/Failure';
 import type { Services } from '../../services';
 import type { Cloud } from '../../services/cloud';
 import type { User } from '../../services/cloud/auth';
+import { backupSlot } from '../backup/backupSlot';
 import {
   downloadCloudOnlyFiles,
   forgetCloudCopies,
@@ -31,7 +32,8 @@ export async function confirmLinkedAccount(
 
 /** Resolves to whether that user was signed in until now. */
 export function expireSession(store: RecordStore, userId: string) {
-  return store.change(async draft => {
+  // A wipe signs out, and memory would then write the erased account back.
+  return store.changeOnDisk(async draft => {
     const account = await draft.read(accountSlot);
     const wasSignedIn = account?.userId === userId && !account.expired;
     if (wasSignedIn) {
@@ -60,9 +62,12 @@ export async function deleteAccount(
   await api('deleteAccount', {
     communityIds: (await store.read(communitySlot))?.ids,
   });
-  await store.change(async draft => {
+  await store.changeOnDisk(async draft => {
     draft.write(communitySlot, null);
-    await forgetCloudCopies(draft);
+    // Records that belong to another account still have their copies there.
+    if ((await draft.read(backupSlot)).userId === userId) {
+      await forgetCloudCopies(draft, userId);
+    }
   });
   await cloud.auth.deleteUser();
   await store.change(draft => draft.write(accountSlot, null));

@@ -7,6 +7,14 @@ export function reviseBackupState(draft: Draft, change: Partial<BackupState>) {
   return draft.update(backupSlot, state => ({ ...state, ...change }));
 }
 
+/** Lets this phone's next backup follow that one. */
+export function acceptRevision(draft: Draft, revision: string) {
+  return draft.update(backupSlot, state => ({
+    ...state,
+    knownRevisions: [...state.knownRevisions, revision],
+  }));
+}
+
 /** The records belong to the first account that signs in on this phone. */
 export async function claimRecords(draft: Draft, userId: string) {
   if ((await draft.read(backupSlot)).userId === null) {

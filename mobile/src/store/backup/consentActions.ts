@@ -1,15 +1,11 @@
 import type { RecordStore } from '../core/recordStore';
-import { claimRecords } from './backupOwner';
+import { acceptRevision } from './backupOwner';
 import { markAllFiles } from './cloudFiles';
 import { forgetCloudCopies } from './leaveCloud';
-import { acceptRevision } from './pushBackup';
 
 /** The user agrees that this phone's records go to another account. */
 export function agreeToAccount(store: RecordStore, userId: string) {
-  return store.changeOnDisk(async draft => {
-    await forgetCloudCopies(draft);
-    await claimRecords(draft, userId);
-  });
+  return store.changeOnDisk(draft => forgetCloudCopies(draft, userId));
 }
 
 /** The user agrees that this phone's records take over from a backup made elsewhere. */

@@ -1,5 +1,5 @@
-import { isTimeZone } from '@shiftworth/pay';
-import { findShiftProblem, type Shift } from '@shiftworth/records';
+import { findShiftProblem } from '@shiftworth/records';
+import { canBePriced, hasRate } from '../canBePriced';
 import type { Snapshot } from './snapshot';
 
 /** Whether records that each fit their schema also make sense together. */
@@ -13,11 +13,6 @@ export function isCoherent({
   rotations,
   diaryEntries,
 }: Snapshot): boolean {
-  const ratesByJob = new Map(jobs.map(({ id, rates }) => [id, rates]));
-  const hasRate = (jobId: string, rateId: string) =>
-    ratesByJob.get(jobId)?.some(({ id }) => id === rateId);
-  const canBePriced = ({ jobId, rateId, zone }: Shift) =>
-    hasRate(jobId, rateId) && isTimeZone(zone);
   const allShifts = [...shifts, ...openShift];
   const templateIds = new Set(templates.map(({ id }) => id));
 
@@ -27,9 +22,11 @@ export function isCoherent({
     [jobs, allShifts, plannedShifts, templates, rotations, diaryEntries].every(
       hasUniqueIds,
     ) &&
-    jobs.every(({ id, defaultRateId }) => hasRate(id, defaultRateId)) &&
-    [...allShifts, ...plannedShifts].every(canBePriced) &&
-    templates.every(({ jobId, rateId }) => hasRate(jobId, rateId)) &&
+    jobs.every(job =>
+      hasRate(jobs, { jobId: job.id, rateId: job.defaultRateId }),
+    ) &&
+    canBePriced(jobs, [...allShifts, ...plannedShifts]) &&
+    templates.every(template => hasRate(jobs, template)) &&
     rotations.every(({ days }) =>
       days.every(day => day === null || templateIds.has(day)),
     ) &&

@@ -3,11 +3,11 @@ import type { MediaStore } from '../../services/cloud/mediaStore';
 import type { AttachmentFiles } from '../../services/media/attachmentFiles';
 import type { Draft } from '../core/draft';
 import type { RecordStore } from '../core/recordStore';
+import { attachmentsOf } from '../diary/attachmentsOf';
 import { readAllEntries } from '../diary/storedEntries';
 import { backupSlot, cloudFilesSlot } from './backupSlot';
 import { fetchFile, markAllFiles } from './cloudFiles';
 import { readSetAside } from './replaceRecords';
-import { attachmentsOf } from './snapshot';
 
 /** Brings every file onto the phone, with those that undoing a restore would need. */
 export async function downloadCloudOnlyFiles(
@@ -29,9 +29,12 @@ export async function downloadCloudOnlyFiles(
   }
 }
 
-/** Leaves the records as if they had never been backed up. */
-export async function forgetCloudCopies(draft: Draft): Promise<void> {
-  draft.write(backupSlot, backupSlot.empty);
+/** Leaves the records as if they had never been backed up. Any account but `userId` must still ask for them. */
+export async function forgetCloudCopies(
+  draft: Draft,
+  userId: string,
+): Promise<void> {
+  draft.write(backupSlot, { ...backupSlot.empty, userId });
   draft.write(cloudFilesSlot, []);
   await markAllFiles(draft, { remoteKey: null, uploadState: 'pending' });
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { BACKUP_LIMITS } from '@shiftworth/api';
 import { Failure } from '../../i18n/Failure';
+import { mediaKeysOf } from '../diary/attachmentsOf';
 import { COLLECTIONS } from './collections';
-import { COLLECTION_NAMES, mediaKeysOf, type Snapshot } from './snapshot';
+import { COLLECTION_NAMES, type Snapshot } from './snapshot';
 
 interface Part {
   /** A JSON list of `[collection, record]` pairs. */

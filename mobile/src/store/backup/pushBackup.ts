@@ -5,14 +5,20 @@ import { Failure } from '../../i18n/Failure';
 import type { CloudSession } from '../../services/cloud';
 import type { AttachmentFiles } from '../../services/media/attachmentFiles';
 import { changeCountSlot } from '../core/changeCountSlot';
-import type { Draft } from '../core/draft';
 import type { RecordStore } from '../core/recordStore';
-import { changeAsOwner, claimRecords, reviseBackupState } from './backupOwner';
+import { mediaKeysOf } from '../diary/attachmentsOf';
+import {
+  acceptRevision,
+  changeAsOwner,
+  claimRecords,
+  reviseBackupState,
+} from './backupOwner';
 import { backupSlot } from './backupSlot';
-import { releaseFilesExcept, uploadFiles } from './cloudFiles';
+import { releaseFilesExcept } from './cloudFiles';
 import { isCoherent } from './isCoherent';
 import { partsOf } from './parts';
-import { mediaKeysOf, readSnapshot, type Snapshot } from './snapshot';
+import { readSnapshot, type Snapshot } from './snapshot';
+import { uploadFiles } from './uploadFiles';
 
 export interface PushOutcome {
   /** The cloud's current backup, if this phone has never seen it. It was left alone. */
@@ -64,14 +70,6 @@ export async function pushBackup(
   );
   await releaseFilesExcept(store, session, mediaKeysOf(snapshot.diaryEntries));
   return { fileError: fileErrors[0] };
-}
-
-/** Lets this phone's next backup follow that one. */
-export function acceptRevision(draft: Draft, revision: string) {
-  return draft.update(backupSlot, state => ({
-    ...state,
-    knownRevisions: [...state.knownRevisions, revision],
-  }));
 }
 
 async function compareWithCloud(

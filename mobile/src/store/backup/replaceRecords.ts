@@ -3,14 +3,13 @@ import type { AttachmentFiles } from '../../services/media/attachmentFiles';
 import type { Draft } from '../core/draft';
 import type { RecordStore } from '../core/recordStore';
 import type { SlotReader } from '../core/slot';
-import { readAllEntries } from '../diary/storedEntries';
+import { fileNamesOf, mediaKeysOf } from '../diary/attachmentsOf';
+import { removeStrayFiles } from '../diary/removeStrayFiles';
 import { backupSlot } from './backupSlot';
 import { markAllFiles } from './cloudFiles';
 import { addPart, partsOf } from './parts';
 import {
   emptySnapshot,
-  fileNamesOf,
-  mediaKeysOf,
   readSnapshot,
   writeSnapshot,
   type Snapshot,
@@ -24,7 +23,7 @@ export async function replaceRecords(
   replacedBy: Undo['replacedBy'],
   work: (draft: Draft) => Promise<void>,
 ): Promise<void> {
-  const unusedFiles = await store.changeOnDisk(async draft => {
+  const olderFiles = await store.changeDespiteDamage(async draft => {
     const before = await readSnapshot(draft);
     const backupState = await draft.read(backupSlot);
     const olderUndo = await draft.read(undoSlot);
@@ -39,13 +38,10 @@ export async function replaceRecords(
         backupState,
       });
     }
-    const needed = new Set(
-      fileNamesOf([...before.diaryEntries, ...(await readAllEntries(draft))]),
-    );
-    return olderUndo?.fileNames.filter(name => !needed.has(name)) ?? [];
+    return olderUndo?.fileNames ?? [];
   });
   try {
-    await Promise.all(unusedFiles.map(name => files.remove(name)));
+    await removeStrayFiles(store, files, olderFiles);
   } catch (cause) {
     throw new Failure('backup.restore.filesLeft', cause);
   }

@@ -5,12 +5,13 @@ import type { CloudSession } from '../../services/cloud';
 import type { AttachmentFiles } from '../../services/media/attachmentFiles';
 import { changeCountSlot } from '../core/changeCountSlot';
 import type { RecordStore } from '../core/recordStore';
+import { mediaKeysOf } from '../diary/attachmentsOf';
 import { backupSlot } from './backupSlot';
 import { noteCloudFiles } from './cloudFiles';
 import { isCoherent } from './isCoherent';
 import { addPart } from './parts';
 import { replaceRecords } from './replaceRecords';
-import { emptySnapshot, mediaKeysOf, writeSnapshot } from './snapshot';
+import { emptySnapshot, writeSnapshot } from './snapshot';
 
 export interface RestoreChoice {
   backup: BackupSummary;

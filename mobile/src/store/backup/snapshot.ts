@@ -1,10 +1,9 @@
 import type { z } from 'zod';
-import type { Attachment, DiaryEntry } from '@shiftworth/records';
 import type { Draft } from '../core/draft';
 import type { SlotReader } from '../core/slot';
 import { COLLECTIONS, type Collection } from './collections';
 
-export type CollectionName = keyof typeof COLLECTIONS;
+type CollectionName = keyof typeof COLLECTIONS;
 
 /** Every record of every collection. */
 export type Snapshot = {
@@ -34,16 +33,4 @@ export async function writeSnapshot(
     const collection: Collection<unknown> = COLLECTIONS[name];
     await collection.replaceAll(draft, snapshot[name]);
   }
-}
-
-export function attachmentsOf(entries: DiaryEntry[]): Attachment[] {
-  return entries.flatMap(({ attachments }) => attachments);
-}
-
-export function mediaKeysOf(entries: DiaryEntry[]): string[] {
-  return attachmentsOf(entries).flatMap(({ remoteKey }) => remoteKey ?? []);
-}
-
-export function fileNamesOf(entries: DiaryEntry[]): string[] {
-  return attachmentsOf(entries).map(({ localPath }) => localPath);
 }

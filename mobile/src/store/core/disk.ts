@@ -6,8 +6,8 @@ import {
   readerOf,
   valueIn,
   type Slot,
+  type SlotEntries,
   type SlotReader,
-  type SlotValues,
 } from './slot';
 
 // SQLite on Android limits the variables in one query.
@@ -19,18 +19,24 @@ const formatSlot: Slot<number> = {
   empty: FORMAT_VERSION,
 };
 
+/** Gives the value that takes the place of a text that does not fit its slot. */
+type StandIn = (slot: Slot<unknown>, text: string) => unknown;
+
 export async function readSlots(
   storage: KeyValueStorage,
   slots: Slot<unknown>[],
-): Promise<SlotValues> {
+  standIn?: StandIn,
+): Promise<SlotEntries> {
   const values = new Map<string, unknown>();
   try {
-    for (let at = 0; at < slots.length; at += KEYS_PER_READ) {
-      const batch = slots.slice(at, at + KEYS_PER_READ);
+    for (const batch of batchesOf(slots)) {
       const texts = await storage.getMany(batch.map(({ key }) => key));
-      for (const { key, schema, empty } of batch) {
-        const text = texts[key] ?? null;
-        values.set(key, text === null ? empty : schema.parse(JSON.parse(text)));
+      for (const slot of batch) {
+        const text = texts[slot.key] ?? null;
+        values.set(
+          slot.key,
+          text === null ? slot.empty : parse(slot, text, standIn),
+        );
       }
     }
   } catch (cause) {
@@ -46,7 +52,7 @@ export function createDiskReader(storage: KeyValueStorage): SlotReader {
 
 export async function writeSlots(
   storage: KeyValueStorage,
-  values: SlotValues,
+  values: SlotEntries,
 ): Promise<void> {
   const texts = { [formatSlot.key]: JSON.stringify(FORMAT_VERSION) };
   for (const [key, value] of values) {
@@ -55,7 +61,10 @@ export async function writeSlots(
   try {
     await storage.setMany(texts);
   } catch (cause) {
-    throw new Failure('failures.notSaved', cause);
+    // A write that landed all the same must reach memory, or the next change would build on stale values.
+    if (!(await isStored(storage, texts).catch(() => false))) {
+      throw new Failure('failures.notSaved', cause);
+    }
   }
 }
 
@@ -66,5 +75,35 @@ export async function refuseNewerFormat(
     valueIn(await readSlots(storage, [formatSlot]), formatSlot) > FORMAT_VERSION
   ) {
     throw new Failure('failures.newerFormat');
+  }
+}
+
+function parse(slot: Slot<unknown>, text: string, standIn?: StandIn) {
+  try {
+    return slot.schema.parse(JSON.parse(text));
+  } catch (error) {
+    if (!standIn) {
+      throw error;
+    }
+    return standIn(slot, text);
+  }
+}
+
+async function isStored(
+  storage: KeyValueStorage,
+  texts: Record<string, string>,
+) {
+  for (const keys of batchesOf(Object.keys(texts))) {
+    const stored = await storage.getMany(keys);
+    if (keys.some(key => stored[key] !== texts[key])) {
+      return false;
+    }
+  }
+  return true;
+}
+
+function* batchesOf<T>(items: T[]): Generator<T[]> {
+  for (let at = 0; at < items.length; at += KEYS_PER_READ) {
+    yield items.slice(at, at + KEYS_PER_READ);
   }
 }

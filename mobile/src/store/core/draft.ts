@@ -1,4 +1,4 @@
-import { valueIn, type Slot, type SlotReader, type SlotValues } from './slot';
+import { valueIn, type Slot, type SlotReader, type SlotEntries } from './slot';
 
 /** A change in the making. It reads its own writes; nobody else sees them yet. */
 export interface Draft extends SlotReader {
@@ -8,7 +8,7 @@ export interface Draft extends SlotReader {
 
 export function createDraft(saved: SlotReader): {
   draft: Draft;
-  writes: SlotValues;
+  writes: SlotEntries;
   touchesBackup(): boolean;
 } {
   const writes = new Map<string, unknown>();

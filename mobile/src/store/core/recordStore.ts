@@ -1,10 +1,12 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../../services/clock';
 import type { KeyValueStorage } from '../../services/storage';
+import { createCache } from './cache';
 import { changeCountSlot, changedAtSlot } from './changeCountSlot';
-import { createDiskReader, readSlots, writeSlots } from './disk';
+import { createDiskReader, writeSlots } from './disk';
 import { createDraft, type Draft } from './draft';
-import { readerOf, type Slot, type SlotReader, type SlotValues } from './slot';
+import { createSalvage } from './salvage';
+import type { SlotEntries, SlotReader, SlotValues } from './slot';
 
 type Work<R> = (draft: Draft) => R | Promise<R>;
 
@@ -12,7 +14,7 @@ export interface RecordStore extends SlotReader {
   clock: Clock;
   /** The slots read so far. It never holds a value that is not on disk. */
   memory: StoreApi<SlotValues>;
-  /** For reading a whole history. It adds nothing to `memory`, which every change copies. */
+  /** For reading a whole history. It adds nothing to `memory`. */
   disk: SlotReader;
   /**
    * Runs changes one after another, and stores each whole or not at all.
@@ -21,6 +23,8 @@ export interface RecordStore extends SlotReader {
   change<R>(work: Work<R>): Promise<R>;
   /** A change that reads from `disk`, and updates in `memory` only what is already there. */
   changeOnDisk<R>(work: Work<R>): Promise<R>;
+  /** A change on disk that reads past unreadable values, and keeps their text aside in the same write. */
+  changeDespiteDamage<R>(work: Work<R>): Promise<R>;
 }
 
 export function createRecordStore(
@@ -34,7 +38,7 @@ export function createRecordStore(
   function enqueue<R>(
     work: Work<R>,
     saved: SlotReader,
-    onStored: (writes: SlotValues) => void,
+    onStored: (writes: SlotEntries) => void,
   ) {
     async function commit() {
       const { draft, writes, touchesBackup } = createDraft(saved);
@@ -54,6 +58,16 @@ export function createRecordStore(
     return result;
   }
 
+  function changeDespiteDamage<R>(work: Work<R>) {
+    const salvage = createSalvage(storage, memory.getState());
+    async function workAndKeepAside(draft: Draft) {
+      const outcome = await work(draft);
+      await salvage.keepAside(draft);
+      return outcome;
+    }
+    return enqueue(workAndKeepAside, salvage.reader, refresh);
+  }
+
   return {
     ...reader,
     clock,
@@ -61,37 +75,6 @@ export function createRecordStore(
     disk,
     change: work => enqueue(work, reader, remember),
     changeOnDisk: work => enqueue(work, disk, refresh),
+    changeDespiteDamage,
   };
-}
-
-function createCache(storage: KeyValueStorage) {
-  const memory = createStore<SlotValues>(() => new Map());
-  let refreshes = 0;
-
-  async function load(slots: Slot<unknown>[]): Promise<SlotValues> {
-    const missing = slots.filter(({ key }) => !memory.getState().has(key));
-    if (missing.length > 0) {
-      const refreshesBefore = refreshes;
-      const loaded = await readSlots(storage, missing);
-      // A change that finished meanwhile is newer than what was read.
-      if (refreshes !== refreshesBefore) {
-        return load(slots);
-      }
-      memory.setState(known => new Map([...loaded, ...known]), true);
-    }
-    return memory.getState();
-  }
-
-  function remember(writes: SlotValues) {
-    memory.setState(known => new Map([...known, ...writes]), true);
-  }
-
-  function refresh(writes: SlotValues) {
-    refreshes++;
-    remember(
-      new Map([...writes].filter(([key]) => memory.getState().has(key))),
-    );
-  }
-
-  return { memory, reader: readerOf(load), remember, refresh };
 }

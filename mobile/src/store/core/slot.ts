@@ -8,6 +8,8 @@ export interface Slot<T> {
   empty: T;
   /** Backups hold it, so writing it counts as a change. */
   isBackedUp?: true;
+  /** Whether screens can use a value beside the launch slots. If not, it is reported as unreadable. */
+  isUsable?(value: T, valueOf: <Other>(slot: Slot<Other>) => Other): boolean;
 }
 
 export interface SlotReader {
@@ -15,7 +17,8 @@ export interface SlotReader {
   readAll<T>(slots: Slot<T>[]): Promise<T[]>;
 }
 
-export type SlotValues = ReadonlyMap<string, unknown>;
+export type SlotEntries = ReadonlyMap<string, unknown>;
+export type SlotValues = Pick<SlotEntries, 'has' | 'get'>;
 
 export function valueIn<T>(values: SlotValues, slot: Slot<T>): T {
   // Only values that passed the slot's schema are ever put under its key.

@@ -18,9 +18,9 @@ export async function putEntry(draft: Draft, entry: DiaryEntry): Promise<void> {
   const stored = await draft.read(entrySlot(entry.id));
   if (stored?.createdAt !== entry.createdAt) {
     await removeEntry(draft, entry.id);
-    await include(draft, entryMonthsSlot, storageMonthOf(entry));
-    await include(draft, entryIdsSlot(storageMonthOf(entry)), entry.id);
   }
+  await include(draft, entryMonthsSlot, storageMonthOf(entry));
+  await include(draft, entryIdsSlot(storageMonthOf(entry)), entry.id);
   draft.write(entrySlot(entry.id), entry);
 }
 

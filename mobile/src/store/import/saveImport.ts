@@ -1,16 +1,9 @@
 import type { Preview } from '@shiftworth/import';
-import {
-  shiftsOverlap,
-  type Instant,
-  type Job,
-  type Settings,
-  type Shift,
-} from '@shiftworth/records';
+import type { Job, Settings } from '@shiftworth/records';
 import { Failure } from '../../i18n/Failure';
-import type { Draft } from '../core/draft';
 import type { RecordStore } from '../core/recordStore';
-import { readAllPlanned, unplanShift } from '../planned/plannedDays';
-import { byStorageDay, daysAround, fileShifts } from '../shiftDays';
+import { takeOverPlans } from '../planned/plannedDays';
+import { fileShifts } from '../shiftDays';
 import { jobsSlot, settingsSlot } from '../slots';
 import { jobChoicesSlot, lastImportSlot } from './importSlots';
 import type { Reading } from './readImport';
@@ -35,7 +28,7 @@ export function saveImport(
     await draft.update(settingsSlot, stored => stored ?? settings);
     draft.write(jobsSlot, allJobs);
     await fileShifts(draft, shifts, now);
-    await dropWorkedPlans(draft, shifts, now);
+    await takeOverPlans(draft, shifts, now);
 
     const choices = new Map(await draft.read(jobChoicesSlot));
     jobs.forEach(({ fileName, job }) =>
@@ -52,19 +45,4 @@ export function saveImport(
       shiftCount: shifts.length,
     });
   });
-}
-
-/** Starts from the plans, which are few beside the shifts of a file. */
-async function dropWorkedPlans(draft: Draft, worked: Shift[], now: Instant) {
-  const plans = await readAllPlanned(draft);
-  if (plans.length === 0) {
-    return;
-  }
-  const byDay = byStorageDay(worked);
-  for (const plan of plans) {
-    const near = daysAround(plan).flatMap(day => byDay.get(day) ?? []);
-    if (near.some(shift => shiftsOverlap(plan, shift, now))) {
-      await unplanShift(draft, plan);
-    }
-  }
 }

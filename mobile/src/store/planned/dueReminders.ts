@@ -13,7 +13,7 @@ export const FORGOTTEN_AFTER_MS = DAY;
 /** iOS keeps only 64 pending notifications. Later ones are set as the app is used. */
 const MOST_PENDING = 60;
 
-export interface DueReminder {
+interface DueReminder {
   kind: 'forgotten' | 'plannedStart' | 'plannedEnd';
   at: Instant;
   shift: Shift;

@@ -1,8 +1,7 @@
 import type { Shift } from '@shiftworth/records';
 import type { RecordStore } from '../core/recordStore';
-import { requireJob } from '../shiftActions';
 import { fileShift } from '../shiftDays';
-import { planShift, unplanShift } from './plannedDays';
+import { planShift, unplanShift, unplanWhere } from './plannedDays';
 import { reminderChoicesSlot, type ReminderChoices } from './plannedSlots';
 
 /** All of them, or none if one is refused. `replaced` go in the same change. */
@@ -13,11 +12,9 @@ export function planShifts(
 ) {
   return store.change(async draft => {
     const now = store.clock.now();
-    for (const shift of [...replaced, ...shifts]) {
-      await unplanShift(draft, shift);
-    }
+    const ids = new Set([...replaced, ...shifts].map(({ id }) => id));
+    await unplanWhere(draft, ({ id }) => ids.has(id));
     for (const shift of shifts) {
-      await requireJob(draft, shift);
       await planShift(draft, { ...shift, updatedAt: now }, now);
     }
   });

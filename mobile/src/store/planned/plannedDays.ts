@@ -1,14 +1,19 @@
+import { isWithin } from '@shiftworth/pay';
 import {
-  findShiftProblem,
   shiftsOverlap,
   type Instant,
   type LocalDate,
   type Shift,
 } from '@shiftworth/records';
+import { checkShift, refuseOverlap } from '../checkShift';
 import type { Draft } from '../core/draft';
 import type { SlotReader } from '../core/slot';
-import { checkShift, daysAround, storageDayOf } from '../shiftDays';
-import { ShiftRefusal } from '../ShiftRefusal';
+import {
+  byStorageDay,
+  daysAround,
+  rangeAround,
+  storageDayOf,
+} from '../storageDays';
 import { plannedDaySlot, plannedDaysSlot } from './plannedSlots';
 
 /** Throws a `ShiftRefusal` if the shift breaks a rule beside the worked or the planned ones. */
@@ -18,14 +23,8 @@ export async function planShift(
   now: Instant,
 ): Promise<void> {
   await checkShift(draft, shift, now);
-  const problem = findShiftProblem(
-    shift,
-    await plannedAround(draft, shift),
-    now,
-  );
-  if (problem) {
-    throw new ShiftRefusal(problem);
-  }
+  const planned = await draft.readAll(daysAround(shift).map(plannedDaySlot));
+  refuseOverlap(shift, planned.flat(), now);
   await reviseDay(draft, storageDayOf(shift.start), shifts => [
     ...shifts,
     shift,
@@ -49,14 +48,25 @@ export async function unplanShift(
   return isThere;
 }
 
-/** A worked shift takes the place of any plan that it overlaps. */
+export async function unplanWhere(
+  draft: Draft,
+  isDropped: (plan: Shift) => boolean,
+): Promise<void> {
+  for (const plan of (await readAllPlanned(draft)).filter(isDropped)) {
+    await unplanShift(draft, plan);
+  }
+}
+
+/** Worked shifts take the place of any plans that they overlap. */
 export async function takeOverPlans(
   draft: Draft,
-  worked: Shift,
+  worked: Shift[],
   now: Instant,
 ): Promise<void> {
+  const byDay = byStorageDay(worked);
   for (const plan of await plannedAround(draft, worked)) {
-    if (shiftsOverlap(plan, worked, now)) {
+    const near = daysAround(plan).flatMap(day => byDay.get(day) ?? []);
+    if (near.some(shift => shiftsOverlap(plan, shift, now))) {
       await unplanShift(draft, plan);
     }
   }
@@ -71,11 +81,7 @@ export async function replaceAllPlanned(
   draft: Draft,
   shifts: Shift[],
 ): Promise<void> {
-  const byDay = new Map<LocalDate, Shift[]>();
-  for (const shift of shifts) {
-    const day = storageDayOf(shift.start);
-    byDay.set(day, [...(byDay.get(day) ?? []), shift]);
-  }
+  const byDay = byStorageDay(shifts);
   for (const day of [...(await draft.read(plannedDaysSlot)), ...byDay.keys()]) {
     draft.write(plannedDaySlot(day), byDay.get(day) ?? []);
   }
@@ -84,9 +90,25 @@ export async function replaceAllPlanned(
 
 async function plannedAround(
   reader: SlotReader,
-  shift: Shift,
+  shifts: Shift[],
 ): Promise<Shift[]> {
-  return (await reader.readAll(daysAround(shift).map(plannedDaySlot))).flat();
+  if (shifts.length === 0) {
+    return [];
+  }
+  const range = rangeAround({
+    start: shifts.reduce(
+      (first, { start }) => Math.min(first, start),
+      Infinity,
+    ),
+    end: shifts.reduce(
+      (last, { start, end }) => Math.max(last, end ?? start),
+      -Infinity,
+    ),
+  });
+  const days = (await reader.read(plannedDaysSlot)).filter(day =>
+    isWithin(day, range),
+  );
+  return (await reader.readAll(days.map(plannedDaySlot))).flat();
 }
 
 async function reviseDay(

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import {
   localDateSchema,
-  shiftSchema,
   type LocalDate,
   type Shift,
 } from '@shiftworth/records';
 import type { Slot } from '../core/slot';
+import { shiftListSlot } from '../slots';
 
 // Planned shifts have keys of their own, so no total or export can count one by mistake.
 
@@ -17,14 +17,8 @@ export const plannedDaysSlot: Slot<LocalDate[]> = {
   isBackedUp: true,
 };
 
-const plannedDay = {
-  schema: z.array(shiftSchema),
-  empty: [],
-  isBackedUp: true,
-} satisfies Omit<Slot<Shift[]>, 'key'>;
-
 export function plannedDaySlot(day: LocalDate): Slot<Shift[]> {
-  return { ...plannedDay, key: `planned/${day}` };
+  return shiftListSlot(`planned/${day}`);
 }
 
 const reminderChoicesSchema = z.object({

@@ -3,7 +3,7 @@ import type { Draft } from '../core/draft';
 import type { RecordStore } from '../core/recordStore';
 import { planShift, unplanShift } from '../planned/plannedDays';
 import { plannedDaySlot } from '../planned/plannedSlots';
-import { storageDayOf } from '../shiftDays';
+import { storageDayOf } from '../storageDays';
 import { rotationsSlot } from './rotaSlots';
 
 /** Plans the shift, or removes its like if that is planned already. Resolves to the one removed. */

@@ -3,6 +3,7 @@ import {
   type Rotation,
   type Template,
 } from '@shiftworth/records';
+import { requireRates } from '../checkShift';
 import type { Draft } from '../core/draft';
 import type { RecordStore } from '../core/recordStore';
 import { rotationsSlot, templatesSlot } from './rotaSlots';
@@ -58,8 +59,9 @@ export async function dropTemplates(
   );
 }
 
-function putTemplates(draft: Draft, templates: Template[]) {
-  return draft.update(templatesSlot, saved =>
+async function putTemplates(draft: Draft, templates: Template[]) {
+  await requireRates(draft, templates);
+  await draft.update(templatesSlot, saved =>
     templates.reduce(withRecord<Template>, saved),
   );
 }
