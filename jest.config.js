@@ -37,7 +37,9 @@ module.exports = {
     {
       ...common,
       displayName: 'node',
-      testMatch: ['<rootDir>/{packages,dev}/**/*.test.ts'],
+      testMatch: [
+        '<rootDir>/{packages,dev,test/faults,test/fixtures}/**/*.test.ts',
+      ],
       setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.ts'],
     },
     {
