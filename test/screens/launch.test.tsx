@@ -28,3 +28,15 @@ test('a read that failed can be tried again', async () => {
   await tap('Try again');
   expect(screen.getByRole('button', { name: 'Clock in' })).toBeOnTheScreen();
 });
+
+test('after a screen fails to draw, the app starts again with its running shift', async () => {
+  const phone = await launchWith();
+  await tap('Clock in');
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  phone.setZone('Nowhere/Unknown');
+  await tap('History');
+  expect(screen.getByText('Shiftworth had to stop')).toBeOnTheScreen();
+  phone.setZone('Europe/London');
+  await tap('Try again');
+  expect(screen.getByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
+});

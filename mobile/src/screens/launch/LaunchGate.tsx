@@ -5,8 +5,9 @@ import { useServices } from '../../providers/ServicesProvider';
 import { StoreProvider } from '../../providers/StoreProvider';
 import type { RecordStore } from '../../store/core/recordStore';
 import { openRecordStore } from '../../store/openRecordStore';
-import { Button, Notice, Screen } from '../../ui';
+import { CrashBoundary } from './CrashBoundary';
 import { RelaunchProvider } from './RelaunchProvider';
+import { StoppedPage } from './StoppedPage';
 
 type Outcome = { store: RecordStore } | { error: unknown };
 
@@ -38,24 +39,30 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   if (!outcome) {
     return null;
   }
-  if ('store' in outcome) {
+  if ('error' in outcome) {
+    const { error } = outcome;
     return (
-      <StoreProvider key={launches} value={outcome.store}>
-        <RelaunchProvider value={open}>{children}</RelaunchProvider>
-      </StoreProvider>
-    );
-  }
-  return (
-    <Screen footer={<Button label={t('ui.tryAgain')} onPress={open} />}>
-      <Notice
-        tone="danger"
+      <StoppedPage
         title={t('failures.cannotOpen')}
         message={t(
-          outcome.error instanceof Failure
-            ? outcome.error.textKey
-            : 'failures.unexpected',
+          error instanceof Failure ? error.textKey : 'failures.unexpected',
         )}
+        onRetry={open}
       />
-    </Screen>
+    );
+  }
+  const crashPage = (
+    <StoppedPage
+      title={t('failures.crashed')}
+      message={t('failures.crashedHint')}
+      onRetry={open}
+    />
+  );
+  return (
+    <CrashBoundary key={launches} fallback={crashPage}>
+      <StoreProvider value={outcome.store}>
+        <RelaunchProvider value={open}>{children}</RelaunchProvider>
+      </StoreProvider>
+    </CrashBoundary>
   );
 }
