@@ -166,6 +166,23 @@ test('a restore over a running shift says so, and is undone offline after a rela
   expect(screen.getByLabelText('Clock out')).toBeOnTheScreen();
 });
 
+test('a restore that fails after its screen is left says why', async () => {
+  const phone = await subscriber();
+  await backUpNow();
+  await tap('Restore');
+  await tap('16 Mar 2026 at 09:00');
+  let fail;
+  jest
+    .spyOn(phone.server, 'handle')
+    .mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+  await tap('Replace my records');
+  await tap('Back');
+  await act(async () => fail(new ApiError('serverFault')));
+  await phone.wait(MINUTE);
+  expectText('The last restore had a problem');
+  expectText('The server had a problem. Try again later.');
+});
+
 test('a restore that had to wait for a connection asks again', async () => {
   const phone = await secondPhone();
   await tap('Restore from the cloud');

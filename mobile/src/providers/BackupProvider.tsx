@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useAutomaticBackup } from '../hooks/useAutomaticBackup';
 import { BackupRunnerContext } from '../hooks/useBackupStatus';
 import { createBackupRunner } from '../store/backup/backupRunner';
+import { RestoreErrorProvider } from './RestoreErrorProvider';
 import { useServices } from './ServicesProvider';
 import { useRecordStore } from './StoreProvider';
 
@@ -12,7 +13,7 @@ export function BackupProvider({ children }: { children: ReactNode }) {
   const [runner] = useState(() => createBackupRunner(store, files));
   return (
     <BackupRunnerContext.Provider value={runner}>
-      {children}
+      <RestoreErrorProvider>{children}</RestoreErrorProvider>
       <AutomaticBackup />
     </BackupRunnerContext.Provider>
   );

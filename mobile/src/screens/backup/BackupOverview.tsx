@@ -4,6 +4,7 @@ import { BackupProgress } from '../../components/BackupProgress';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useBackupStatus } from '../../hooks/useBackupStatus';
 import { useCloudObstacle } from '../../hooks/useCloud';
+import { useRestoreError } from '../../providers/RestoreErrorProvider';
 import { Banner, Notice, Text } from '../../ui';
 import { useBackupHeadline } from './useBackupHeadline';
 
@@ -12,6 +13,7 @@ export function BackupOverview() {
   const obstacle = useCloudObstacle();
   const { tone, title, lastBackup } = useBackupHeadline();
   const { error, fileError, failedFiles } = useBackupStatus();
+  const [restoreError] = useRestoreError();
   return (
     <>
       <Notice
@@ -27,7 +29,9 @@ export function BackupOverview() {
           message={t('backup.failedFiles', { count: failedFiles })}
         />
       )}
-      {!obstacle && <FailureBanner error={error ?? fileError} />}
+      {!obstacle && (
+        <FailureBanner error={restoreError ?? error ?? fileError} />
+      )}
       <Text variant="caption" color="muted">
         {t('backup.about')}
       </Text>

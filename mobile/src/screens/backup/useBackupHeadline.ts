@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useBackupStatus } from '../../hooks/useBackupStatus';
 import { useCloudObstacle } from '../../hooks/useCloud';
 import { useMomentText } from '../../hooks/useMomentText';
+import { useRestoreError } from '../../providers/RestoreErrorProvider';
 
 const TONE_OF = {
   choose: 'warning',
   paused: 'warning',
+  restoreFailed: 'danger',
   failed: 'danger',
   filesFailed: 'warning',
   none: 'info',
@@ -18,10 +20,14 @@ export function useBackupHeadline() {
   const { t } = useTranslation();
   const momentText = useMomentText();
   const obstacle = useCloudObstacle();
+  const [restoreError] = useRestoreError();
   const { conflict, isOtherAccount, error, failedFiles, lastAt, hasChanges } =
     useBackupStatus();
 
   function findState(): keyof typeof TONE_OF {
+    if (restoreError !== undefined) {
+      return 'restoreFailed';
+    }
     if (conflict || isOtherAccount) {
       return 'choose';
     }
