@@ -200,3 +200,10 @@ test('undo leaves alone the records that replaced the import', async () => {
   expect(screen.getByText(/Nothing from that import/)).toBeOnTheScreen();
   expect(await stored(phone)).toEqual({ jobs: ['Warehouse'], shifts: 1 });
 });
+
+test('History is one tap from a finished import', async () => {
+  await openWith(BARE);
+  await tap('Import 2 shifts');
+  await tap('Open History');
+  expect(screen.getByLabelText('Total pay, £250.00')).toBeOnTheScreen();
+});

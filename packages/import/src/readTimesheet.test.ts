@@ -181,6 +181,10 @@ describe('questions', () => {
     );
   });
 
+  test('a question quotes the date as the file has it', async () => {
+    expect(await read(on('30 Déc'))).toMatchObject({ example: '30 Déc' });
+  });
+
   test('a missing year is asked for', async () => {
     expect(await read(on('30/12'))).toEqual({
       ask: 'year',

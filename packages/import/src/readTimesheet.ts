@@ -1,5 +1,6 @@
 import { localDateOf, MINUTE } from '@shiftworth/pay';
 import { buildShifts } from './buildShifts';
+import { plainText } from './cells/plainText';
 import { findTable } from './columns/findTable';
 import { guessColumns } from './columns/guessColumns';
 import { layoutOf } from './columns/layoutOf';
@@ -8,7 +9,7 @@ import { lengthOf } from './rows/readingsOf';
 import { readRow } from './rows/readRow';
 import { rowTimer } from './rows/rowTimer';
 import { settleDates } from './rows/settleDates';
-import { splitRows } from './splitRows';
+import { splitRows, type Row } from './splitRows';
 import { TimesheetError } from './TimesheetError';
 import type {
   Answers,
@@ -58,7 +59,7 @@ export async function readTimesheet(
     localDateOf(context.now, context.zone),
   );
   if ('ask' in dateOf) {
-    return dateOf;
+    return { ...dateOf, example: asWritten(dateOf.example, table.rows) };
   }
 
   const timed = sift(
@@ -86,6 +87,15 @@ export async function readTimesheet(
     ),
     columns,
   };
+}
+
+/** The cell that a date was read from, with its capitals and accents. */
+function asWritten(plainDate: string, rows: Row[]): string {
+  const cells = rows.flatMap(row => row.cells);
+  return (
+    cells.find(cell => plainText(cell).startsWith(plainDate))?.trim() ??
+    plainDate
+  );
 }
 
 function sift<Kept extends object>(results: (Kept | SkippedRow | undefined)[]) {

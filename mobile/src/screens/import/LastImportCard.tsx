@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import { useTranslation } from 'react-i18next';
 import { localDateOf } from '@shiftworth/pay';
@@ -11,6 +12,7 @@ import { Button, Card, ListRow, Section, useConfirm, useToast } from '../../ui';
 
 export function LastImportCard({ last }: { last: LastImport }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const store = useRecordStore();
   const confirm = useConfirm();
@@ -49,6 +51,13 @@ export function LastImportCard({ last }: { last: LastImport }) {
         <FailureBanner error={undoing.error} />
         <Button
           look="soft"
+          label={t('importing.openHistory')}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'History' }, { pop: true })
+          }
+        />
+        <Button
+          look="plain"
           label={t('importing.undo.action')}
           busy={undoing.busy}
           onPress={() => undoing.run(undo)}

@@ -7,6 +7,7 @@ import {
 import type { Answers, DateOrder, Question } from '../types';
 
 export type DateReader = (date: WrittenDate) => LocalDate | undefined;
+type DateQuestion = Extract<Question, { example: string }>;
 
 const HALF_YEAR = 6;
 const A_LEAP_YEAR = 2024;
@@ -16,7 +17,7 @@ export function settleDates(
   dates: WrittenDate[],
   answers: Answers,
   today: LocalDate,
-): DateReader | Question {
+): DateReader | DateQuestion {
   const thisYear = Number(today.slice(0, 4));
   const open = dates.filter(date => !date.order);
   if (isYearFirst(open)) {
@@ -79,7 +80,7 @@ function asYearFirst(date: WrittenDate): WrittenDate {
 function orderQuestion(
   dates: WrittenDate[],
   year: number,
-): Question | undefined {
+): DateQuestion | undefined {
   for (const date of dates) {
     const dayFirst = calendarDateOf(date, 'dayFirst', year);
     const monthFirst = calendarDateOf(date, 'monthFirst', year);
