@@ -68,7 +68,7 @@ test('the offerings appear when the connection returns', async () => {
   const phone = await openPaywall(({ network }) => network.setOnline(false));
   await act(async () => phone.services.network.setOnline(true));
   await settle();
-  expect(screen.getByText('$24.99 a year, until you cancel')).toBeOnTheScreen();
+  expect(screen.getByText('Yearly')).toBeOnTheScreen();
 });
 
 test('without a store, the paywall says that nothing is on sale', async () => {
@@ -114,4 +114,12 @@ test.each([
   const phone = await launchWith({ premium: true });
   await phone.wait(sincePurchase);
   expect(await subscriptionRow()).toHaveTextContent(status);
+});
+
+test('the chosen plan’s price is repeated beside Buy', async () => {
+  await openPaywall();
+  await tap('Monthly');
+  expect(screen.getAllByText('$2.99 a month, until you cancel')).toHaveLength(
+    2,
+  );
 });

@@ -38,6 +38,12 @@ export function PremiumOffer({
         />
       )}
       <FailureBanner error={checkout.error} />
+      {/* The plans can be scrolled out of sight, and Buy must never show without its price. */}
+      {chosen && (
+        <Text variant="caption" color="muted" centered>
+          {t(`premium.prices.${chosen.period}`, { price: chosen.price })}
+        </Text>
+      )}
       <Button
         label={t('premium.buy')}
         busy={checkout.buying}
