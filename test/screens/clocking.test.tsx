@@ -173,3 +173,14 @@ test('the tick stops in the background and catches up on return', async () => {
   await phone.foreground();
   expect(screen.getByLabelText('Earned this shift, £20.00')).toBeOnTheScreen();
 });
+
+test('a day’s total says so when it holds another job’s pay', async () => {
+  await launchWith({
+    now: '2026-03-02T18:00:00Z',
+    jobs: [aJob({ id: 'cafe', name: 'Café' }), aJob()],
+    shifts: daysOf([8]),
+  });
+  expect(
+    screen.getByLabelText('Earned today in all jobs, £160.00'),
+  ).toBeOnTheScreen();
+});

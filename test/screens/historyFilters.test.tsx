@@ -86,3 +86,15 @@ test('a filter that matches nothing offers to clear', async () => {
   await tap('Clear filters');
   expect(shiftRows()).toHaveLength(2);
 });
+
+test('two views cannot share a name', async () => {
+  await openHistory({ shifts });
+  await saveNightsAs('Nights');
+  await filterBy('Normal');
+  await tap('Save view');
+  await fill('View name', ' nights');
+  await tap('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'That name is in use. Choose another.',
+  );
+});

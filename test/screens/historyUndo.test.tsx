@@ -54,3 +54,14 @@ test('Undo is refused when a new shift has taken the time', async () => {
   ).toBeOnTheScreen();
   expectTotal('£40.00');
 });
+
+test('only two Undos show at once, and an older one moves up', async () => {
+  await openHistory({ shifts: daysOf([1, 2, 4]) });
+  await swipeAway(/2 Mar/);
+  await swipeAway(/3 Mar/);
+  await swipeAway(/4 Mar/);
+  expect(screen.queryByText('Deleted the shift on Mon 2 Mar')).toBeNull();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[1]);
+  await settle();
+  expect(screen.getByText('Deleted the shift on Mon 2 Mar')).toBeOnTheScreen();
+});

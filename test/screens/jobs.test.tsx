@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { HOUR } from '@shiftworth/pay';
 import { aJob, daysOf } from '../builders';
@@ -150,4 +151,21 @@ test('the job on the clock cannot be archived', async () => {
   await tap('Warehouse');
   await tap('Archive');
   expect(screen.getByText('Clock out of this job first')).toBeOnTheScreen();
+});
+
+test.each([
+  [13.5, '13.50'],
+  [13.125, '13.125'],
+  [13, '13'],
+])('a rate of %d reads %s in its field', async (rate, text) => {
+  await editJob({ jobs: [aJob({ rate })] });
+  expect(screen.getByLabelText('Pay per hour')).toHaveDisplayValue(text);
+});
+
+test('a screen reader hears a field’s error', async () => {
+  await editJob();
+  await fill('Job name', '');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Enter a name',
+  );
 });

@@ -9,6 +9,7 @@ const SAVED = /^Saved the shift on/;
 async function addShift(start: string, end: string, options = {}) {
   const phone = await launchWith(options);
   await tap('Add past shift');
+  await pick('Date', TODAY);
   await pick('Start', start);
   await pick('End', end);
   return phone;
@@ -61,7 +62,6 @@ test('check 5: an overlapping shift is blocked', async () => {
   const phone = await addShift('16:00', '18:00', {
     shifts: [aShift({ date: TODAY })],
   });
-  await pick('Date', TODAY);
   const stored = new Map(phone.services.storage.values);
   await expectRefusal('Overlaps a shift on Mon, 16 Mar 2026');
   expect(phone.services.storage.values).toEqual(stored);
@@ -189,4 +189,33 @@ test('a shift of a few seconds is not repeated as 24 hours', async () => {
   await launchWith({ shifts: [aShift({ end: aShift().start + 5000 })] });
   await tap('Add past shift');
   expectLabel('Shift 09:00 – 17:00');
+});
+
+test.each([
+  ['16:59', 'Sun, 15 Mar 2026'],
+  ['17:00', 'Mon, 16 Mar 2026'],
+])('at %s, a past shift until 17:00 is proposed for %s', async (time, day) => {
+  await launchWith({ now: `${TODAY}T${time}:00Z` });
+  await tap('Add past shift');
+  expectField('Date', day);
+});
+
+test('an overlapping shift shows no pay', async () => {
+  await addShift('16:00', '18:00', { shifts: [aShift({ date: TODAY })] });
+  expectLabel('Total, –');
+});
+
+test('a rounding line makes the pay lines add up to the total', async () => {
+  await addShift('21:45', '23:00', { jobs: [aJob({ rate: 13.5 })] });
+  expectLabel('Regular, 1 h 15 min at £13.50, £16.88');
+  expectLabel('Night ×1.25, 1 h at £3.375, £3.38');
+  expectLabel('Rounding, -£0.01');
+  expectLabel('Total, £20.25');
+});
+
+test('a salaried shift says why it shows the whole salary', async () => {
+  const rules = { rateType: 'fixed', fixedAmount: 2600, fixedPeriod: 'month' };
+  await addShift('09:00', '17:00', { jobs: [aJob({ rules })] });
+  expectLabel('Total, £2,600.00');
+  expectText(/^A salary is shared between the shifts/);
 });

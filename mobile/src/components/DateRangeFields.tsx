@@ -14,12 +14,14 @@ export function DateRangeFields({ value: { from, to }, onChange }: Props) {
     <SideBySide>
       <DateTimeField
         mode="date"
+        narrow
         label={t('history.range.from')}
         value={from}
         onChange={date => onChange({ from: date, to: date > to ? date : to })}
       />
       <DateTimeField
         mode="date"
+        narrow
         label={t('history.range.to')}
         value={to}
         onChange={date =>

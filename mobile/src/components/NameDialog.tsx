@@ -7,12 +7,17 @@ import { useSchemaForm } from '../hooks/useSchemaForm';
 import { useTask } from '../hooks/useTask';
 import { Button, Dialog, TextField } from '../ui';
 
-const formSchema = z.object({ name: nameSchema });
+function formSchema(takenNames: string[]) {
+  const isFree = (name: string) =>
+    takenNames.every(taken => taken.toLowerCase() !== name.toLowerCase());
+  return z.object({ name: nameSchema.refine(isFree, 'nameTaken') });
+}
 
 interface FormProps {
   label: string;
   placeholder: string;
   name?: string;
+  takenNames?: string[];
   onSave(name: string): Promise<void>;
   onClose(): void;
 }
@@ -29,11 +34,12 @@ function NameForm({
   label,
   placeholder,
   name = '',
+  takenNames = [],
   onSave,
   onClose,
 }: FormProps) {
   const { t } = useTranslation();
-  const form = useSchemaForm(formSchema, { name });
+  const form = useSchemaForm(formSchema(takenNames), { name });
   const field = useField(form.control, 'name');
   const task = useTask();
   const save = form.handleSubmit(values =>

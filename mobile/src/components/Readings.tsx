@@ -6,7 +6,9 @@ export interface Reading {
   figure: string;
 }
 
-/** A few small labelled figures in a row. */
+const MOST_IN_A_ROW = 3;
+
+/** A few small labelled figures in a row, or more of them in pairs. */
 export function Readings({ readings }: { readings: Reading[] }) {
   return (
     <Row wrap gap="md">
@@ -16,7 +18,10 @@ export function Readings({ readings }: { readings: Reading[] }) {
           gap="xxs"
           accessible
           aria-label={`${label}, ${figure}`}
-          style={styles.reading}
+          style={[
+            styles.reading,
+            readings.length > MOST_IN_A_ROW && styles.paired,
+          ]}
         >
           <Text variant="heading" centered tabular>
             {figure}
@@ -30,4 +35,7 @@ export function Readings({ readings }: { readings: Reading[] }) {
   );
 }
 
-const styles = StyleSheet.create({ reading: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  reading: { flexGrow: 1 },
+  paired: { minWidth: '47%' },
+});

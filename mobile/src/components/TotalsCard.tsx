@@ -5,10 +5,15 @@ import { totalsOf, type PricedShift } from '@shiftworth/pay';
 import { splitByJob } from '@shiftworth/reports';
 import { space } from '@shiftworth/theme';
 import { AmountRow } from './AmountRow';
+import { SalaryNote } from './SalaryNote';
 import { useSlot } from '../hooks/useSlot';
 import { useFormat } from '../providers/FormatProvider';
 import { jobsSlot } from '../store/slots';
 import { Card, Chip, Column, Dot, Row, Text } from '../ui';
+
+// An amount in the millions is set smaller, to stay on its line.
+const LONG_AMOUNT = 12;
+const SMALLER = { variant: 'figure', maxFontSizeMultiplier: 1.2 } as const;
 
 export function TotalsCard({ shifts }: { shifts: PricedShift[] }) {
   const { t } = useTranslation();
@@ -23,7 +28,7 @@ export function TotalsCard({ shifts }: { shifts: PricedShift[] }) {
     <Card style={styles.card}>
       <Row spread wrap>
         <Text
-          variant="title"
+          {...(amount.length > LONG_AMOUNT ? SMALLER : { variant: 'title' })}
           tabular
           aria-label={t('history.totals.pay', { amount })}
         >
@@ -66,6 +71,7 @@ export function TotalsCard({ shifts }: { shifts: PricedShift[] }) {
           <Line label={t('shift.extras')} figure={format.money(extrasPay)} />
         )}
       </Column>
+      <SalaryNote shifts={shifts} />
       {hasSeveralJobs &&
         showsSplit &&
         split.map(({ job, totals }) => (

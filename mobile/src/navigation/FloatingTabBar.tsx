@@ -27,6 +27,7 @@ export function FloatingTabBar({
         { paddingBottom: Math.max(insets.bottom, space.md) },
       ]}
     >
+      <View style={[styles.skirt, { backgroundColor: colors.page }]} />
       <View
         role="tablist"
         style={[
@@ -77,10 +78,18 @@ export function FloatingTabBar({
 const styles = StyleSheet.create({
   dock: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
+    left: 0,
+    right: 0,
     bottom: 0,
-    pointerEvents: 'box-none',
+    paddingHorizontal: space.lg,
+  },
+  // Hides what has scrolled past the bar.
+  skirt: {
+    position: 'absolute',
+    top: radius.card,
+    left: 0,
+    right: 0,
+    bottom: 0,
   },
   bar: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { useColors } from './useColors';
 
 export interface Action {
@@ -21,6 +22,7 @@ export interface BannerProps {
 export function Banner({ tone, message, action }: BannerProps) {
   const colors = useColors();
   const { ink, ground, glyph } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: colors[ground] }]}>
       <Icon glyph={glyph} color={ink} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space } from '@shiftworth/theme';
+import { space, touch } from '@shiftworth/theme';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     maxWidth: '100%',
     paddingHorizontal: space.md,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: touch.min / 2,
     borderWidth: 1,
   },
 });

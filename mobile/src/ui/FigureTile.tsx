@@ -10,6 +10,8 @@ interface Props {
 }
 
 const LONG_FIGURE = 10;
+// Any larger, and an amount in the millions breaks between its digits.
+const MAX_FIGURE_SCALE = 1.6;
 
 export function FigureTile({ label, figure, detail }: Props) {
   return (
@@ -21,7 +23,11 @@ export function FigureTile({ label, figure, detail }: Props) {
       <Text variant="overline" color="muted">
         {label}
       </Text>
-      <Text variant={figure.length > LONG_FIGURE ? 'strong' : 'figure'} tabular>
+      <Text
+        variant={figure.length > LONG_FIGURE ? 'strong' : 'figure'}
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        tabular
+      >
         {figure}
       </Text>
       {detail !== undefined && (

@@ -18,6 +18,7 @@ export function ListRow({ onPress, busy, ...content }: Props) {
   return (
     <Touchable
       aria-label={content.title}
+      // A value is always read out after the label, whereas hints can be switched off.
       aria-valuetext={content.detail}
       aria-busy={busy}
       onPress={onPress}

@@ -5,6 +5,7 @@ import { Icon, type Glyph } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { useColors } from './useColors';
+import { useLargeText } from './useLargeText';
 
 export interface RowContentProps {
   title: string;
@@ -25,9 +26,10 @@ export function RowContent({
   danger,
 }: RowContentProps) {
   const colors = useColors();
+  const hasRoomForGlyph = !useLargeText();
   return (
     <Row gap="md" style={styles.row}>
-      {glyph && (
+      {glyph && hasRoomForGlyph && (
         <View
           style={[
             styles.badge,

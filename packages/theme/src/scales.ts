@@ -25,6 +25,8 @@ export const iconSize = { sm: 18, md: 22, lg: 32 } as const;
 
 export const opacity = { pressed: 0.6, disabled: 0.4 } as const;
 
+export const layer = { overlay: 1, toast: 2 } as const;
+
 export const shadow = {
   card: '0 4px 12px rgba(15, 23, 42, 0.05)',
   floating: '0 8px 20px rgba(15, 23, 42, 0.14)',

@@ -51,6 +51,8 @@ export function dateFormats({ languageTag, uses24HourClock }: DeviceLocale) {
     shortWeekday: writer({ weekday: 'short' }),
     /** 16 Mar */
     dayAndMonth,
+    /** 16 Mar 2026 */
+    dayAndYear,
     /** Mar */
     shortMonth: writer({ month: 'short' }),
     /** March 2026 */

@@ -24,7 +24,8 @@ export function ActiveFilters({ history }: { history: History }) {
   const grouping = history.period.unit;
   const payJobId = history.payJob?.id;
   const parts = useFilterParts(filter);
-  const openView = useSavedViews().data?.find(
+  const { data: views } = useSavedViews();
+  const openView = views?.find(
     view =>
       view.grouping === grouping &&
       view.payJobId === payJobId &&
@@ -57,6 +58,7 @@ export function ActiveFilters({ history }: { history: History }) {
           label={t('history.views.name')}
           placeholder={t('history.views.namePlaceholder')}
           title={t('history.views.save')}
+          takenNames={views?.map(({ name }) => name)}
           onSave={name => saveView(store, { name, grouping, payJobId, filter })}
           onClose={() => setNaming(false)}
         />

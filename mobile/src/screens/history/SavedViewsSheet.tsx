@@ -52,6 +52,9 @@ export function SavedViewsSheet({ onOpen, onClose }: Props) {
         placeholder={t('history.views.namePlaceholder')}
         title={t('history.views.renameTitle')}
         name={renaming.name}
+        takenNames={views
+          ?.filter(({ id }) => id !== renaming.id)
+          .map(({ name }) => name)}
         onSave={name => renameView(store, renaming.id, name)}
         onClose={() => setRenaming(undefined)}
       />

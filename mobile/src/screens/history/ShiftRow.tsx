@@ -45,7 +45,7 @@ export function ShiftRow({ priced, showsDay }: Props) {
               {texts.pay}
             </Text>
           </Row>
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted">
             {[showsDay && texts.day, texts.worked, job?.name]
               .filter(Boolean)
               .join(' · ')}

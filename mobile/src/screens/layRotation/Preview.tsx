@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { isWithin, localDateOf, periodOf } from '@shiftworth/pay';
+import { useTranslation } from 'react-i18next';
+import { addDays, isWithin, localDateOf, periodOf } from '@shiftworth/pay';
 import type { DateRange, Shift, Template } from '@shiftworth/records';
 import type { Clash } from '@shiftworth/reports';
 import { MonthGrid } from '../../components/calendar/MonthGrid';
-import { MonthHeading } from '../../components/calendar/MonthHeading';
 import {
   useCalendarEntries,
   useMeasuredPlans,
 } from '../../components/calendar/useCalendarEntries';
 import { useSettings } from '../../hooks/useSettings';
-import { Column } from '../../ui';
+import { useFormat } from '../../providers/FormatProvider';
+import { Column, Stepper } from '../../ui';
 
 interface Props {
   range: DateRange;
@@ -19,6 +20,8 @@ interface Props {
 }
 
 export function Preview({ range, shifts, clashes, templates }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const { weekStartsOn } = useSettings();
   const [date, goTo] = useState(range.from);
   const month = periodOf(
@@ -38,7 +41,19 @@ export function Preview({ range, shifts, clashes, templates }: Props) {
   const entries = useCalendarEntries([], planned, templates);
   return (
     <Column gap="xs">
-      <MonthHeading month={month} limits={range} onGoTo={goTo} />
+      <Stepper
+        title={format.month(month.from)}
+        previous={{
+          label: t('history.period.month.previous'),
+          disabled: month.from <= range.from,
+          onPress: () => goTo(addDays(month.from, -1)),
+        }}
+        next={{
+          label: t('history.period.month.next'),
+          disabled: month.to >= range.to,
+          onPress: () => goTo(addDays(month.to, 1)),
+        }}
+      />
       <MonthGrid
         days={days}
         entries={entries}

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RotaGate } from '../../components/RotaGate';
 import { Screen } from '../../ui';
+import { ReminderSettings } from './ReminderSettings';
 import { RotationSection } from './RotationSection';
-import { RotaTools } from './RotaTools';
+import { ShareRota } from './ShareRota';
 import { TemplateSection } from './TemplateSection';
 
 export function RotaScreen() {
@@ -15,7 +16,8 @@ export function RotaScreen() {
         <Screen title={t('rota.title')} onBack={navigation.goBack}>
           <TemplateSection templates={templates} activeJob={activeJob} />
           <RotationSection rotations={rotations} />
-          <RotaTools />
+          <ReminderSettings />
+          <ShareRota />
         </Screen>
       )}
     </RotaGate>

@@ -6,6 +6,7 @@ import { useFormat } from '../../providers/FormatProvider';
 import {
   Column,
   DateTimeField,
+  ErrorText,
   IconButton,
   Row,
   SegmentsField,
@@ -14,7 +15,6 @@ import {
 } from '../../ui';
 import { momentsDuring } from './form/moments';
 import type { BreakForm, ShiftSpan } from './form/shiftForm';
-import { ProblemText } from './ProblemText';
 
 interface Props {
   number: number;
@@ -47,12 +47,14 @@ export function BreakFields({
             <DateTimeField
               mode="time"
               label={t('editor.breaks.start', { number })}
+              invalid={error !== undefined}
               value={value.start}
               onChange={start => onChange({ ...value, start })}
             />
             <DateTimeField
               mode="time"
               label={t('editor.breaks.end', { number })}
+              invalid={error !== undefined}
               value={value.end}
               onChange={end => onChange({ ...value, end })}
             />
@@ -65,7 +67,7 @@ export function BreakFields({
           onPress={onRemove}
         />
       </Row>
-      {error !== undefined && <ProblemText text={error} />}
+      {error !== undefined && <ErrorText text={error} />}
       <SwitchRow
         title={t('editor.breaks.paid', { number })}
         value={value.paid ?? false}

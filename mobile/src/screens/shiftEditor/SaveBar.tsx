@@ -3,7 +3,7 @@ import { useFormat } from '../../providers/FormatProvider';
 import { Button, Column, SideBySide, Text } from '../../ui';
 
 interface Props {
-  /** Missing until the shifts around this one have been read. */
+  /** Missing while the shift cannot be priced. */
   pay?: number;
   busy: boolean;
   onSave(): void;

@@ -4,18 +4,17 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MINUTE } from '@shiftworth/pay';
 import { FailureBanner } from '../../components/FailureBanner';
-import { PayLines } from '../../components/PayLines';
 import { SaveTemplateButton } from '../../components/SaveTemplateButton';
-import { ShiftHours } from '../../components/ShiftHours';
 import { ShiftTimeline } from '../../components/ShiftTimeline';
 import { useNow } from '../../hooks/useNow';
-import { Banner, Card, IconButton, Screen, Section } from '../../ui';
+import { Banner, Card, IconButton, Screen } from '../../ui';
 import { BreakList } from './BreakList';
 import { DetailFields } from './DetailFields';
 import { ExtraFields } from './ExtraFields';
 import type { ShiftForm } from './form/shiftForm';
 import type { Subject } from './form/shiftFromForm';
 import { JobFields } from './JobFields';
+import { PaySection } from './PaySection';
 import { SaveBar } from './SaveBar';
 import { TimeFields } from './TimeFields';
 import { useShiftEditor } from './useShiftEditor';
@@ -85,14 +84,7 @@ export function ShiftEditor({ initial, subject }: Props) {
         <BreakList shift={shift} problem={problem} />
         <DetailFields />
         {job && <ExtraFields job={job} />}
-        {priced && (
-          <Section title={t('editor.pay')}>
-            <Card>
-              <ShiftHours hours={priced} />
-              <PayLines lines={priced.lines} />
-            </Card>
-          </Section>
-        )}
+        {priced && <PaySection priced={priced} />}
         {(!problem || problem.code === 'overlap') && (
           <SaveTemplateButton shift={shift} />
         )}

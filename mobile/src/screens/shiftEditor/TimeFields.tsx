@@ -5,9 +5,16 @@ import type { ShiftProblem } from '@shiftworth/records';
 import { useField } from '../../hooks/useField';
 import { useFormat } from '../../providers/FormatProvider';
 import { useServices } from '../../providers/ServicesProvider';
-import { Chip, Column, DateTimeField, Row, SideBySide, Text } from '../../ui';
+import {
+  Chip,
+  Column,
+  DateTimeField,
+  ErrorText,
+  Row,
+  SideBySide,
+  Text,
+} from '../../ui';
 import type { ShiftForm, ShiftSpan } from './form/shiftForm';
-import { ProblemText } from './ProblemText';
 import type { WordedProblem } from './useShiftPreview';
 
 const TIME_PROBLEMS: ShiftProblem['code'][] = [
@@ -36,6 +43,7 @@ export function TimeFields({ shift, problem }: Props) {
     shift.zone === clock.zone()
       ? undefined
       : t('editor.otherZone', { place: placeOf(shift.zone) });
+  const invalid = problem && TIME_PROBLEMS.includes(problem.code);
   return (
     <>
       <DateTimeField
@@ -45,12 +53,20 @@ export function TimeFields({ shift, problem }: Props) {
         hint={zoneHint}
       />
       <SideBySide>
-        <DateTimeField {...start} mode="time" label={t('editor.start')} />
-        <DateTimeField {...end} mode="time" label={t('editor.end')} />
+        <DateTimeField
+          {...start}
+          mode="time"
+          label={t('editor.start')}
+          invalid={invalid}
+        />
+        <DateTimeField
+          {...end}
+          mode="time"
+          label={t('editor.end')}
+          invalid={invalid}
+        />
       </SideBySide>
-      {problem && TIME_PROBLEMS.includes(problem.code) && (
-        <ProblemText text={problem.text} />
-      )}
+      {invalid && <ErrorText text={problem.text} />}
       <Row>
         <Column grow>
           <Text

@@ -12,7 +12,7 @@ import { shiftFromForm, type Subject } from './form/shiftFromForm';
 
 export type WordedProblem = ShiftProblem & { text: string };
 
-/** The shift that the form describes right now, its pay, and the first rule it breaks. */
+/** The shift that the form describes right now, and its pay or else the first rule it breaks. */
 export function useShiftPreview(values: ShiftForm, subject: Subject) {
   const now = useServices().clock.now();
   const failureText = useFailureText();
@@ -25,7 +25,9 @@ export function useShiftPreview(values: ShiftForm, subject: Subject) {
   const shift = shiftFromForm(values, subject, neighbours);
   const problem = findShiftProblem(shift, neighbours, now);
   const priced =
-    job && stored ? priceShifts([job], [...others, shift], now) : [];
+    job && stored && !problem
+      ? priceShifts([job], [...others, shift], now)
+      : [];
   return {
     job,
     shift,

@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  openBreakOf,
-  type Job,
-  type LocalDate,
-  type Shift,
-} from '@shiftworth/records';
+import { openBreakOf, type Job, type Shift } from '@shiftworth/records';
+import { useToday } from '../../hooks/useNow';
 import { useFormat } from '../../providers/FormatProvider';
 import { Column, Row, Text } from '../../ui';
 import { PulsingDot } from './PulsingDot';
@@ -12,12 +8,13 @@ import { PulsingDot } from './PulsingDot';
 interface Props {
   job: Job;
   openShift: Shift | null;
-  today: LocalDate;
 }
 
-export function ClockStatus({ job, openShift, today }: Props) {
+export function ClockStatus({ job, openShift }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
+  const activity = openShift?.type === 'oncall' ? 'onCall' : 'working';
   const pause = openShift && openBreakOf(openShift);
   return (
     <Row gap="md">
@@ -28,7 +25,7 @@ export function ClockStatus({ job, openShift, today }: Props) {
         </Text>
         {openShift ? (
           <Text variant="label" color={pause ? 'warning' : 'accent'}>
-            {t(pause ? 'today.status.onBreak' : 'today.status.working', {
+            {t(`today.status.${pause ? 'onBreak' : activity}`, {
               time: format.timeAt((pause ?? openShift).start, openShift.zone),
             })}
           </Text>

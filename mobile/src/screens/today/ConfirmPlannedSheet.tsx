@@ -44,6 +44,11 @@ export function ConfirmPlannedSheet({
   return (
     <Sheet title={t('planned.confirm.title')} onClose={onClose}>
       <Text color="muted">{t('planned.confirm.hint')}</Text>
+      <TaskButton
+        task={task}
+        label={t('planned.confirm.all', { count: shifts.length })}
+        onPress={() => confirm(shifts)}
+      />
       <Column gap="xxs">
         {shifts.slice(0, MOST_ROWS).map(shift => (
           <Row key={shift.id}>
@@ -65,11 +70,6 @@ export function ConfirmPlannedSheet({
           </Row>
         ))}
       </Column>
-      <TaskButton
-        task={task}
-        label={t('planned.confirm.all', { count: shifts.length })}
-        onPress={() => confirm(shifts)}
-      />
     </Sheet>
   );
 }

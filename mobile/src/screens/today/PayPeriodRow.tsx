@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -11,14 +12,15 @@ import {
   totalsOf,
 } from '@shiftworth/pay';
 import type { Job, PaySchedule } from '@shiftworth/records';
+import { space } from '@shiftworth/theme';
+import { AmountRow } from '../../components/AmountRow';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useNow } from '../../hooks/useNow';
 import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { openShiftSlot } from '../../store/slots';
-import { Icon, ListCard, ListRow, Row, Text, Touchable } from '../../ui';
-import { RowContent } from '../../ui/RowContent';
+import { Column, Icon, ListCard, ListRow, Row, Touchable } from '../../ui';
 import { useLivePricing } from './useLivePricing';
 
 export function PayPeriodRow({ job }: { job: Job }) {
@@ -57,9 +59,12 @@ function PeriodEarnings({
   if (error !== undefined) {
     return <FailureBanner error={error} />;
   }
+  if (!totals) {
+    return null;
+  }
   const { date } = nextPayday(schedule, today);
   const title = t('history.period.payPeriod.current');
-  const amount = totals && format.money(totals.pay);
+  const amount = format.money(totals.pay);
   const payday =
     date === today
       ? t('payslip.paydayToday')
@@ -67,21 +72,16 @@ function PeriodEarnings({
   return (
     <ListCard>
       <Touchable
-        aria-label={[title, amount, payday].filter(Boolean).join(', ')}
+        aria-label={[title, amount, payday].join(', ')}
         onPress={() => navigation.navigate('Payslips', { jobId: job.id })}
+        style={styles.row}
       >
-        <RowContent
-          title={title}
-          detail={payday}
-          trailing={
-            <Row gap="xs">
-              <Text variant="heading" tabular>
-                {amount}
-              </Text>
-              <Icon glyph={ChevronRight} size="sm" color="muted" />
-            </Row>
-          }
-        />
+        <Row aria-hidden gap="xs">
+          <Column grow>
+            <AmountRow name={title} detail={payday} amount={totals.pay} />
+          </Column>
+          <Icon glyph={ChevronRight} size="sm" color="muted" />
+        </Row>
       </Touchable>
     </ListCard>
   );
@@ -103,3 +103,5 @@ function usePeriodTotals(job: Job, schedule: PaySchedule) {
   const own = priced?.filter(({ shift }) => shift.jobId === job.id);
   return { today, totals: own && totalsOf(own), error };
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.sm } });

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useShiftTitle } from '../../hooks/useShiftTitle';
@@ -29,7 +27,6 @@ export function PlanRows({
     <ListCard>
       {next && (
         <ListRow
-          glyph={CalendarClock}
           title={t('planned.next', { when: format.dayAndTimes(next) })}
           detail={titleOf(next)}
           onPress={() =>
@@ -39,7 +36,6 @@ export function PlanRows({
       )}
       {unconfirmed.length > 0 && (
         <ListRow
-          glyph={CalendarCheck}
           title={t('planned.toConfirm', { count: unconfirmed.length })}
           detail={t('planned.notCounted')}
           onPress={() => setConfirming(true)}

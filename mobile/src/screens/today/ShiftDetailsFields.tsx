@@ -3,7 +3,7 @@ import { LIMITS, noteSchema, WORK_TYPES, type Job } from '@shiftworth/records';
 import { RateField } from '../../components/RateField';
 import { useToday } from '../../hooks/useNow';
 import type { ShiftDetails } from '../../store/clockActions';
-import { SegmentsField, TextField } from '../../ui';
+import { Segments, TextField } from '../../ui';
 
 interface Props {
   job: Job;
@@ -16,7 +16,7 @@ export function ShiftDetailsFields({ job, details, onChange }: Props) {
   const today = useToday();
   return (
     <>
-      <SegmentsField
+      <Segments
         label={t('shift.type')}
         options={WORK_TYPES.map(value => ({
           value,

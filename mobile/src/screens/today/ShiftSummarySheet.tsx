@@ -44,7 +44,7 @@ export function ShiftSummarySheet({
           <HeroAmount amount={priced.pay} label={format.dayAndTimes(shift)} />
           <ShiftHours hours={priced} />
           <Card>
-            <PayLines lines={priced.lines} />
+            <PayLines lines={priced.lines} total={priced.pay} />
           </Card>
         </>
       )}

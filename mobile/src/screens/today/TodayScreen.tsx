@@ -3,7 +3,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@shiftworth/records';
 import { useActiveJob } from '../../hooks/useActiveJob';
-import { Button, Notice, Screen } from '../../ui';
+import { Button, Notice, Screen, ToastFreeArea } from '../../ui';
 import { ClockButtons } from './ClockButtons';
 import { Corrections } from './Corrections';
 import { EarlierSheet } from './EarlierSheet';
@@ -48,11 +48,13 @@ function TimeClock({ job }: { job: Job }) {
     <Screen
       title={t('today.title')}
       footer={
-        <ClockButtons
-          openShift={openShift}
-          onPunch={clock.punch}
-          onCalledIn={clock.setCalledIn}
-        />
+        <ToastFreeArea>
+          <ClockButtons
+            openShift={openShift}
+            onPunch={clock.punch}
+            onCalledIn={clock.setCalledIn}
+          />
+        </ToastFreeArea>
       }
     >
       {openShift && (
@@ -62,20 +64,22 @@ function TimeClock({ job }: { job: Job }) {
         />
       )}
       {!openShift && <JobSwitcher activeJob={job} />}
-      <LiveFigures job={job} openShift={openShift} />
-      <Corrections
-        openShift={openShift}
-        onAskWhen={clock.askWhen}
-        onBreakPaid={clock.setBreakPaid}
-        onDiscard={clock.discard}
-      />
-      <PlanRows plan={clock.plan} />
+      <LiveFigures job={job} openShift={openShift}>
+        <Corrections
+          openShift={openShift}
+          onAskWhen={clock.askWhen}
+          onBreakPaid={clock.setBreakPaid}
+          onDiscard={clock.discard}
+        />
+        {!openShift && <PlanRows plan={clock.plan} />}
+        <ShiftDetailsFields
+          job={job}
+          details={clock.details}
+          onChange={clock.changeDetails}
+        />
+      </LiveFigures>
+      {openShift && <PlanRows plan={clock.plan} />}
       <PayPeriodRow job={job} />
-      <ShiftDetailsFields
-        job={job}
-        details={clock.details}
-        onChange={clock.changeDetails}
-      />
       {question && (
         <EarlierSheet
           {...question}

@@ -7,6 +7,8 @@ import { Touchable } from '../Touchable';
 import { Field, useFieldBox, type FieldProps } from './Field';
 
 interface Props extends FieldProps {
+  /** Marks a field whose error is worded elsewhere. */
+  invalid?: boolean;
   text: string;
   glyph?: Glyph;
   onPress(): void;
@@ -17,11 +19,12 @@ export function ButtonField({
   label,
   hint,
   error,
+  invalid = Boolean(error),
   text,
   glyph = ChevronDown,
   onPress,
 }: Props) {
-  const box = useFieldBox(error);
+  const box = useFieldBox(invalid);
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable

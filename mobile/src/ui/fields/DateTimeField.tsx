@@ -11,33 +11,34 @@ interface Props extends FieldProps {
   /** `2027-01-07` or `22:00`. */
   value: string;
   onChange(value: string): void;
+  invalid?: boolean;
+  /** Leaves out the weekday, to fit half of the screen's width. */
+  narrow?: boolean;
 }
 
 export function DateTimeField({
-  label,
-  hint,
-  error,
   mode,
   value,
   onChange,
+  narrow,
+  ...field
 }: Props) {
   const { DateTimeDialog } = useServices();
   const format = useFormat();
   const [picking, setPicking] = useState(false);
+  const writeDate = narrow ? format.dayAndYear : format.date;
   return (
     <>
       <ButtonField
-        label={label}
-        hint={hint}
-        error={error}
-        text={mode === 'date' ? format.date(value) : format.time(value)}
+        {...field}
+        text={mode === 'date' ? writeDate(value) : format.time(value)}
         glyph={mode === 'date' ? Calendar : Clock}
         onPress={() => setPicking(true)}
       />
       {picking && (
         <DateTimeDialog
           mode={mode}
-          title={label}
+          title={field.label}
           value={value}
           onCancel={() => setPicking(false)}
           onPick={picked => {

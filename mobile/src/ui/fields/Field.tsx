@@ -4,6 +4,7 @@ import { radius, space, touch } from '@shiftworth/theme';
 import { Column } from '../layout';
 import { Text } from '../Text';
 import { useColors } from '../useColors';
+import { ErrorText } from './ErrorText';
 
 export interface FieldProps {
   label: string;
@@ -24,11 +25,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText text={error} />}
       {error === undefined && hint !== undefined && (
         <Text variant="caption" color="muted">
           {hint}
@@ -39,14 +36,14 @@ export function Field({
 }
 
 /** The style of the box round a field's value. */
-export function useFieldBox(error: string | undefined, focused = false) {
+export function useFieldBox(invalid: boolean, focused = false) {
   const colors = useColors();
   const edge = focused ? colors.accent : colors.outline;
   return [
     styles.box,
     {
       backgroundColor: colors.surface,
-      borderColor: error ? colors.danger : edge,
+      borderColor: invalid ? colors.danger : edge,
     },
   ];
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { parseDecimal } from '@shiftworth/records';
+import { useFormat } from '../../providers/FormatProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -27,6 +28,7 @@ export function NumberField({
   ...field
 }: Props) {
   const { decimalSeparator } = useServices().locale;
+  const { currency, currencyDigits } = useFormat();
   const [typed, setTyped] = useState('');
 
   function valueOf(text: string) {
@@ -36,12 +38,15 @@ export function NumberField({
   }
 
   function textOf(number: number | null) {
-    return number === null || Number.isNaN(number)
-      ? ''
-      : String(withoutFloatNoise(number / scale)).replace(
-          '.',
-          decimalSeparator,
-        );
+    if (number === null || Number.isNaN(number)) {
+      return '';
+    }
+    // Money reads 13.50, not 13.5.
+    const digits = field.unit === currency ? currencyDigits : 0;
+    return String(withoutFloatNoise(number / scale)).replace(
+      /\.(\d+)/,
+      (_, decimals: string) => decimalSeparator + decimals.padEnd(digits, '0'),
+    );
   }
 
   return (

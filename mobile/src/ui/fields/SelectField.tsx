@@ -24,7 +24,7 @@ export function SelectField<T extends string | number>({
   onChange,
 }: Props<T>) {
   const colors = useColors();
-  const box = useFieldBox(error);
+  const box = useFieldBox(Boolean(error));
   const [unfolded, setUnfolded] = useState(false);
   const isAway = useAppState() === 'background';
   const isWheel = Platform.OS === 'ios';

@@ -26,7 +26,7 @@ export function TextField({
 }: TextFieldProps) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
-  const box = useFieldBox(error, focused);
+  const box = useFieldBox(Boolean(error), focused);
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={box}>
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     fontFamily: fonts.medium,
     fontSize: textStyles.body.fontSize,
   },
-  multiline: { minHeight: 72, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { maxHeight: 220, textAlignVertical: 'top' },
 });

@@ -9,7 +9,7 @@ import {
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal, PortalProvider } from '@gorhom/portal';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { motion } from '@shiftworth/theme';
+import { layer, motion } from '@shiftworth/theme';
 import { useProvided } from '../../providers/useProvided';
 import { useAndroidBack } from '../useAndroidBack';
 import { useColors } from '../useColors';
@@ -62,7 +62,11 @@ export function Overlay({ onClose, children }: Props) {
       <Animated.View
         entering={FadeIn.duration(motion.fadeMs)}
         onAccessibilityEscape={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.raised,
+          { backgroundColor: colors.scrim },
+        ]}
       >
         <Pressable
           aria-hidden
@@ -76,4 +80,7 @@ export function Overlay({ onClose, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  raised: { zIndex: layer.overlay },
+});

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, shadow, space, touch } from '@shiftworth/theme';
 import type { BannerProps } from '../Banner';
 import { Button } from '../Button';
@@ -7,6 +7,7 @@ import { Icon } from '../Icon';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { TONES } from '../tones';
+import { useAnnouncement } from '../useAnnouncement';
 import { useColors } from '../useColors';
 
 const SHOWN_FOR_MS = 5000;
@@ -19,12 +20,12 @@ export function Toast({ tone, message, action, onDone }: Props) {
   const colors = useColors();
   const { ink, glyph } = TONES[tone];
   const expire = useEffectEvent(onDone);
+  useAnnouncement(message);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => expire(), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, []);
 
   return (
     <Row

@@ -29,7 +29,7 @@ function DutyFields() {
   const optionalAmount = {
     optional: true,
     unit: currency,
-    placeholder: t('job.duty.asNormal'),
+    hint: t('job.duty.emptyHint'),
   };
   return (
     <>

@@ -5,17 +5,10 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { gutter, space } from '@shiftworth/theme';
-import { MonthHeading } from '../../../components/calendar/MonthHeading';
 import { Loaded } from '../../../components/Loaded';
+import { PeriodHeading } from '../../../components/PeriodHeading';
 import { TotalsCard } from '../../../components/TotalsCard';
-import {
-  Chip,
-  Column,
-  ListCard,
-  ListRow,
-  Text,
-  useBottomInset,
-} from '../../../ui';
+import { Column, ListCard, ListRow, Text, useBottomInset } from '../../../ui';
 import { ActiveFilters } from '../ActiveFilters';
 import type { History } from '../useHistory';
 import { Legend } from './Legend';
@@ -44,15 +37,7 @@ export function HistoryCalendar({ history, onRetry }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <MonthHeading month={period.range} onGoTo={period.goTo}>
-          {!period.isCurrent && (
-            <Chip
-              label={t('history.period.today')}
-              spokenLabel={t('history.period.backToToday')}
-              onPress={period.goToToday}
-            />
-          )}
-        </MonthHeading>
+        <PeriodHeading period={period} />
         {history.isFiltered && <ActiveFilters history={history} />}
         <Loaded
           data={month.isRead ? month.entries : undefined}

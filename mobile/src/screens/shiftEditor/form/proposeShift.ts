@@ -18,7 +18,7 @@ import { shiftFromForm } from './shiftFromForm';
 
 const DAYS_TO_LOOK_BACK = 31;
 
-/** What a new shift starts as: the last one again, on `date` or the latest day with room for it. */
+/** What a new shift starts as: the last one again, on `date` or the latest free day on which it is over. */
 export async function proposeShift(
   store: RecordStore,
   activeJob: Job,
@@ -40,19 +40,16 @@ export async function proposeShift(
     mileage: null,
   };
   const last = await latestShift(store);
-  if (!last) {
-    return blank;
-  }
   const job =
     (await store.read(jobsSlot)).find(
-      ({ id, archived }) => id === last.jobId && !archived,
+      ({ id, archived }) => id === last?.jobId && !archived,
     ) ?? activeJob;
   const rate = choosableRates(job, blank.date, isPremium).find(
-    ({ id }) => id === last.rateId,
+    ({ id }) => id === last?.rateId,
   );
   const form = {
     ...blank,
-    ...repeatOf(last),
+    ...(last && repeatOf(last)),
     jobId: job.id,
     rateId: rate?.id ?? job.defaultRateId,
   };
@@ -79,6 +76,7 @@ async function latestFreeDay(
   form: ShiftForm,
 ): Promise<LocalDate> {
   const subject = { id: newId(), zone: store.clock.zone() };
+  const now = store.clock.now();
   const open = await store.read(openShiftSlot);
   const dates = datesIn({
     from: addDays(form.date, -DAYS_TO_LOOK_BACK),
@@ -89,7 +87,8 @@ async function latestFreeDay(
     const neighbours = days.flat().concat(open ?? []);
     const shift = shiftFromForm({ ...form, date }, subject, neighbours);
     if (
-      findShiftProblem(shift, neighbours, store.clock.now())?.code !== 'overlap'
+      shift.end <= now &&
+      findShiftProblem(shift, neighbours, now)?.code !== 'overlap'
     ) {
       return date;
     }
