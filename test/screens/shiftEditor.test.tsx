@@ -219,3 +219,22 @@ test('a salaried shift says why it shows the whole salary', async () => {
   expectLabel('Total, £2,600.00');
   expectText(/^A salary is shared between the shifts/);
 });
+
+test('a repeated break moves into the shift’s new times', async () => {
+  const night = aShift({
+    from: '22:00',
+    to: '06:00',
+    breaks: [['02:00', '02:30']],
+  });
+  await addShift('12:00', '20:00', { shifts: [night] });
+  expectLabel('Shift 12:00 – 20:00, break 15:45 – 16:15');
+  expectField('Break 1 start', '15:45');
+});
+
+test('a break that the user set stays put when the times change', async () => {
+  await launchWith({ shifts: [aShift({ breaks: [['10:00', '10:30']] })] });
+  await tap('Add past shift');
+  await pick('Break 1 end', '10:15');
+  await pick('Start', '12:00');
+  await expectRefusal('A break must fall inside the shift');
+});

@@ -12,8 +12,7 @@ import { jobsSlot } from '../store/slots';
 import { Card, Chip, Column, Dot, Row, Text } from '../ui';
 
 // An amount in the millions is set smaller, to stay on its line.
-const LONG_AMOUNT = 12;
-const SMALLER = { variant: 'figure', maxFontSizeMultiplier: 1.2 } as const;
+const LONG_AMOUNT = 15;
 
 export function TotalsCard({ shifts }: { shifts: PricedShift[] }) {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function TotalsCard({ shifts }: { shifts: PricedShift[] }) {
     <Card style={styles.card}>
       <Row spread wrap>
         <Text
-          {...(amount.length > LONG_AMOUNT ? SMALLER : { variant: 'title' })}
+          variant={amount.length > LONG_AMOUNT ? 'figure' : 'title'}
           tabular
           aria-label={t('history.totals.pay', { amount })}
         >

@@ -10,8 +10,6 @@ interface Props {
 }
 
 const LONG_FIGURE = 10;
-// Any larger, and an amount in the millions breaks between its digits.
-const MAX_FIGURE_SCALE = 1.6;
 
 export function FigureTile({ label, figure, detail }: Props) {
   return (
@@ -25,7 +23,7 @@ export function FigureTile({ label, figure, detail }: Props) {
       </Text>
       <Text
         variant={figure.length > LONG_FIGURE ? 'strong' : 'figure'}
-        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+
         tabular
       >
         {figure}

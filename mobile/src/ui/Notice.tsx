@@ -35,7 +35,7 @@ export function Notice({
         {title}
       </Text>
       {message !== undefined && (
-        <Text color="muted" centered>
+        <Text color="muted" centered style={styles.message}>
           {message}
         </Text>
       )}
@@ -46,5 +46,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { paddingVertical: space.xl, paddingHorizontal: space.sm },
+  message: { marginBottom: space.sm },
   disc: { alignSelf: 'center', padding: space.lg, borderRadius: radius.pill },
 });

@@ -17,6 +17,17 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   figure: 1.6,
 };
 
+/** The room inside a card on a small phone, and a digit's share of the font size. */
+const NARROWEST_LINE = 256;
+const DIGIT_WIDTH = 0.58;
+
+/** A long amount cannot wrap, so it grows only for as long as it fits its line. */
+function scaleThatFits(figure: string, variant: TextVariant): number {
+  const longest = Math.max(...figure.split(' ').map(word => word.length));
+  const width = longest * DIGIT_WIDTH * textStyles[variant].fontSize;
+  return Math.max(1, NARROWEST_LINE / width);
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -26,9 +37,13 @@ export function Text({
   ...props
 }: Props) {
   const colors = useColors();
+  const fittingScale =
+    tabular && typeof props.children === 'string'
+      ? scaleThatFits(props.children, variant)
+      : Infinity;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(MAX_SCALE[variant] ?? 2, fittingScale)}
       {...props}
       style={[
         styles.text,

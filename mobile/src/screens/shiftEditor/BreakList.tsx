@@ -30,7 +30,11 @@ export function BreakList({ shift, problem }: Props) {
           value={pause}
           error={pause.id === faultyId ? problem?.text : undefined}
           onChange={changed =>
-            onChange(breaks.map(each => (each === pause ? changed : each)))
+            onChange(
+              breaks.map(each =>
+                each === pause ? { ...changed, isRepeated: false } : each,
+              ),
+            )
           }
           onRemove={() => onChange(breaks.filter(each => each !== pause))}
         />

@@ -78,7 +78,11 @@ export function ShiftEditor({ initial, subject }: Props) {
         )}
         {job && <JobFields job={job} saved={saved} />}
         <Card>
-          <TimeFields shift={shift} problem={problem} />
+          <TimeFields
+            shift={shift}
+            problem={problem}
+            onRetimed={editor.keepBreaksInside}
+          />
           {job && <ShiftTimeline shift={shift} color={job.color} />}
         </Card>
         <BreakList shift={shift} problem={problem} />

@@ -26,9 +26,10 @@ const TIME_PROBLEMS: ShiftProblem['code'][] = [
 interface Props {
   shift: ShiftSpan;
   problem?: WordedProblem;
+  onRetimed(): void;
 }
 
-export function TimeFields({ shift, problem }: Props) {
+export function TimeFields({ shift, problem, onRetimed }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { clock } = useServices();
@@ -44,6 +45,10 @@ export function TimeFields({ shift, problem }: Props) {
       ? undefined
       : t('editor.otherZone', { place: placeOf(shift.zone) });
   const invalid = problem && TIME_PROBLEMS.includes(problem.code);
+  const retime = (change: (time: string) => void) => (time: string) => {
+    change(time);
+    onRetimed();
+  };
   return (
     <>
       <DateTimeField
@@ -57,12 +62,14 @@ export function TimeFields({ shift, problem }: Props) {
           {...start}
           mode="time"
           label={t('editor.start')}
+          onChange={retime(start.onChange)}
           invalid={invalid}
         />
         <DateTimeField
           {...end}
           mode="time"
           label={t('editor.end')}
+          onChange={retime(end.onChange)}
           invalid={invalid}
         />
       </SideBySide>

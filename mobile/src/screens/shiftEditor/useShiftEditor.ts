@@ -14,8 +14,9 @@ import {
 } from '../../store/planned/plannedActions';
 import { saveShift } from '../../store/shiftActions';
 import { useConfirm, useToast } from '../../ui';
+import { refitBreaks } from './form/refitBreaks';
 import { shiftFormSchema, type ShiftForm } from './form/shiftForm';
-import type { Subject } from './form/shiftFromForm';
+import { shiftFromForm, type Subject } from './form/shiftFromForm';
 import { useShiftPreview } from './useShiftPreview';
 
 export function useShiftEditor(initial: ShiftForm, subject: Subject) {
@@ -72,6 +73,12 @@ export function useShiftEditor(initial: ShiftForm, subject: Subject) {
     );
   }
 
+  function keepBreaksInside() {
+    const values = form.getValues();
+    const shift = shiftFromForm(values, subject, []);
+    form.setValue('breaks', refitBreaks(values.breaks, shift));
+  }
+
   async function remove(shift: Shift) {
     const agreed = await confirm({
       title: t('editor.delete.title'),
@@ -87,5 +94,14 @@ export function useShiftEditor(initial: ShiftForm, subject: Subject) {
     }
   }
 
-  return { ...preview, form, task, isPlan, save, saveAsWorked, remove };
+  return {
+    ...preview,
+    form,
+    task,
+    isPlan,
+    save,
+    saveAsWorked,
+    keepBreaksInside,
+    remove,
+  };
 }

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: shadow.floating,
   },
-  message: { flex: 1, paddingVertical: space.md },
+  message: { flex: 1, minWidth: 0, paddingVertical: space.md },
 });

@@ -67,7 +67,7 @@ function repeatOf(last: Shift) {
     extraDay: extraDay && start !== end,
     breaks: breaks
       .filter(pause => pause.start !== pause.end)
-      .map(pause => ({ ...pause, id: newId() })),
+      .map(pause => ({ ...pause, id: newId(), isRepeated: true })),
   };
 }
 

@@ -15,6 +15,8 @@ const breakFormSchema = z.object({
   /** A shift of over 24 hours can pass the break's start twice. */
   onLaterDay: z.boolean(),
   paid: z.boolean().optional(),
+  /** Copied from the last shift, and not edited since. */
+  isRepeated: z.boolean().optional(),
 });
 
 /** A shift as the wall clock shows it. Rules that span fields are `findShiftProblem`'s. */
