@@ -92,3 +92,25 @@ test('markup in a note or a job name is printed as text', async ({ page }) => {
   expect(text).toContain(note);
   expect(text).toContain('<b>Bar</b>');
 });
+
+test('two jobs with leave, sickness and large amounts stay inside the margins', async ({
+  page,
+}) => {
+  const name = 'St Bartholomew’s Hospital, Ward 12 North';
+  const shifts = [
+    aShift({ date: '2026-03-01', type: 'leave' }),
+    aShift({ type: 'sick' }),
+    ...daysOf(Array(100).fill(12), { jobId: 'ward', from: '22:00' }),
+  ];
+  await print(
+    page,
+    [aJob(), aJob({ id: 'ward', name, rate: 99_000_000 })],
+    shifts,
+    '2026-06-30',
+  );
+
+  const widths = await page
+    .locator('table')
+    .evaluateAll(tables => tables.map(table => table.scrollWidth));
+  expect(Math.max(...widths)).toBe(712);
+});

@@ -36,7 +36,7 @@ function sheetOf({ content }, name = 'Shifts') {
 function rowsOf(file, name?: string) {
   const csv = utils.sheet_to_csv(sheetOf(file, name), { strip: true });
   return csv
-    .slice(csv.search(/^(Date|Item),/m))
+    .slice(csv.search(/^(Date|Item|Job,Item),/m))
     .trim()
     .split('\n');
 }
@@ -220,4 +220,36 @@ test('premium that runs out on the screen leads to the paywall', async () => {
 
   expect(await paywall()).toBeOnTheScreen();
   expect(documents.files.size).toBe(0);
+});
+
+test('a shift that is all overtime on an average base shows its own rate', async () => {
+  const { documents } = await openExport({
+    jobs: [aJob({ rules: { overtimeBase: 'average' } })],
+    shifts: daysOf([8, 8, 8, 8, 8, 8], { from: '22:00' }),
+  });
+
+  expect(rowsOf(await share(documents, 'Excel'))[6]).toMatch(/,20.00,300.00$/);
+});
+
+test('leave on a salary names the salary as its rate', async () => {
+  const { documents } = await openExport({
+    jobs: [aJob({ rules: { rateType: 'fixed', fixedAmount: 900 } })],
+    shifts: [aShift({ type: 'leave' })],
+  });
+
+  expect(rowsOf(await share(documents, 'Excel'))[1]).toMatch(/,Salary,900.00$/);
+});
+
+test('the pay breakdown keeps two jobs apart', async () => {
+  const { documents } = await openExport({
+    jobs: [aJob(), aJob({ id: 'bar', name: 'Bar' })],
+    shifts: [aShift(), aShift({ jobId: 'bar', from: '18:00', to: '20:00' })],
+  });
+
+  expect(
+    rowsOf(await share(documents, 'Excel'), 'Pay breakdown').slice(1, 3),
+  ).toEqual([
+    'Warehouse,Regular,8.00,20.00,160.00',
+    'Bar,Regular,2.00,20.00,40.00',
+  ]);
 });

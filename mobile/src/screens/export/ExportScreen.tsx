@@ -1,14 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
-import { DateRangeFields } from '../../components/DateRangeFields';
 import { FailureBanner } from '../../components/FailureBanner';
 import { TotalsCard } from '../../components/TotalsCard';
 import type { AppRoutes } from '../../navigation/routes';
 import { Loading, Notice, Screen } from '../../ui';
 import { ExportActions } from './ExportActions';
 import { FilterFields } from './FilterFields';
-import { PayPeriodStepper } from './PayPeriodStepper';
+import { RangeFields } from './RangeFields';
 import { RangeShortcuts } from './RangeShortcuts';
 import { useSelection, type Selection } from './useSelection';
 
@@ -25,8 +24,7 @@ export function ExportScreen({
       footer={<ExportActions selection={selection} />}
     >
       <RangeShortcuts selection={selection} />
-      <PayPeriodStepper selection={selection} />
-      <DateRangeFields value={selection.range} onChange={selection.setRange} />
+      <RangeFields selection={selection} />
       <FilterFields selection={selection} />
       <Contents selection={selection} />
     </Screen>

@@ -10,9 +10,11 @@ export function FilterFields({ selection }: { selection: Selection }) {
   const { t } = useTranslation();
   const jobs = useSlot(jobsSlot);
   const { jobIds, filters } = selection;
+  // A saved view can name a job that has since been deleted.
+  const hasChoice = jobs.length > 1 || jobIds.some(id => id !== jobs[0]?.id);
   return (
     <>
-      {(jobs.length > 1 || jobIds.length > 0) && (
+      {hasChoice && (
         <Field label={t('history.filter.jobs')}>
           <Row wrap>
             <Chip

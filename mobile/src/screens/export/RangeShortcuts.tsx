@@ -36,7 +36,7 @@ export function RangeShortcuts({ selection }: { selection: Selection }) {
               ? t('history.period.payPeriod.ofJob', { name: job.name })
               : t('history.period.payPeriod.name')
           }
-          selected={selection.isPayPeriodOf(job)}
+          selected={selection.payPeriodJob?.id === job.id}
           onPress={() => selection.choosePayPeriod(job, today)}
         />
       ))}
@@ -44,7 +44,7 @@ export function RangeShortcuts({ selection }: { selection: Selection }) {
         <Chip
           key={label}
           label={label}
-          selected={selection.isChosen(range)}
+          selected={!selection.payPeriodJob && selection.isChosen(range)}
           onPress={() => selection.setRange(range)}
         />
       ))}

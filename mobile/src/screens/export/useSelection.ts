@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { payPeriodOf } from '@shiftworth/pay';
 import {
@@ -10,7 +11,10 @@ import {
 import { filterShifts } from '@shiftworth/reports';
 import { usePeriod } from '../../hooks/usePeriod';
 import { ALL_TIME, usePricedShifts } from '../../hooks/usePricedShifts';
-import type { ScheduledJob } from '../../hooks/useScheduledJobs';
+import {
+  useScheduledJobs,
+  type ScheduledJob,
+} from '../../hooks/useScheduledJobs';
 import type { AppRoutes } from '../../navigation/routes';
 import { toggled } from '../history/toggled';
 
@@ -22,6 +26,9 @@ export function useSelection(first: AppRoutes['Export']) {
   const thisMonth = usePeriod('month').range;
   const [chosen, setRange] = useState(first.range ?? thisMonth);
   const [filter, setFilter] = useState(first.filter ?? NO_FILTER);
+  // A month can also be a pay period. Chosen as a month, it keeps its date fields.
+  const [isByDates, setIsByDates] = useState(false);
+  const scheduledJobs = useScheduledJobs();
   const { data: priced, error } = usePricedShifts(chosen);
   const shifts = useMemo(
     () => priced && filterShifts(priced, filter),
@@ -29,6 +36,10 @@ export function useSelection(first: AppRoutes['Export']) {
   );
   const isChosen = ({ from, to }: DateRange) =>
     from === chosen.from && to === chosen.to;
+  const isPayPeriodOf = ({ id, paySchedule }: ScheduledJob) =>
+    filter.jobIds.length === 1 &&
+    filter.jobIds.includes(id) &&
+    isChosen(payPeriodOf(paySchedule, chosen.from));
   const change = (part: Partial<ShiftFilter>) =>
     setFilter({ ...filter, ...part });
   const workedRange = {
@@ -36,6 +47,33 @@ export function useSelection(first: AppRoutes['Export']) {
     to: priced?.[priced.length - 1]?.date ?? thisMonth.to,
   };
 
+  return {
+    range: isChosen(ALL_TIME) ? workedRange : chosen,
+    isChosen,
+    setRange(range: DateRange) {
+      setRange(range);
+      setIsByDates(true);
+    },
+    payPeriodJob: isByDates ? undefined : scheduledJobs.find(isPayPeriodOf),
+    choosePayPeriod({ id, paySchedule }: ScheduledJob, date: LocalDate) {
+      setRange(payPeriodOf(paySchedule, date));
+      setIsByDates(false);
+      change({ jobIds: [id] });
+    },
+    jobIds: filter.jobIds,
+    toggleJob: (id: string) => change({ jobIds: toggled(filter.jobIds, id) }),
+    chooseAllJobs: () => change({ jobIds: [] }),
+    filters: removableFilters(filter, change, t),
+    shifts,
+    error,
+  };
+}
+
+function removableFilters(
+  filter: ShiftFilter,
+  change: (part: Partial<ShiftFilter>) => void,
+  t: TFunction,
+) {
   const words = filter.words.trim();
   const filters: { name: string; remove(): void }[] = filter.types.map(
     type => ({
@@ -49,24 +87,5 @@ export function useSelection(first: AppRoutes['Export']) {
       remove: () => change({ words: '' }),
     });
   }
-
-  return {
-    range: isChosen(ALL_TIME) ? workedRange : chosen,
-    isChosen,
-    setRange,
-    isPayPeriodOf: ({ id, paySchedule }: ScheduledJob) =>
-      filter.jobIds.length === 1 &&
-      filter.jobIds.includes(id) &&
-      isChosen(payPeriodOf(paySchedule, chosen.from)),
-    choosePayPeriod({ id, paySchedule }: ScheduledJob, date: LocalDate) {
-      setRange(payPeriodOf(paySchedule, date));
-      change({ jobIds: [id] });
-    },
-    jobIds: filter.jobIds,
-    toggleJob: (id: string) => change({ jobIds: toggled(filter.jobIds, id) }),
-    chooseAllJobs: () => change({ jobIds: [] }),
-    filters,
-    shifts,
-    error,
-  };
+  return filters;
 }

@@ -85,12 +85,17 @@ function tablesOf(
     payTable(
       {
         title: 'payLines',
-        items: mergeLines(shifts),
-        columns: lineColumns(wording),
+        items: jobs.flatMap(job => linesOf(job, shifts)),
+        columns: lineColumns(jobs, wording),
         payOf: ({ amount }) => amount,
         totalPay: totals.pay,
       },
       wording,
     ),
   ];
+}
+
+function linesOf({ id, name }: Job, shifts: readonly PricedShift[]) {
+  const own = shifts.filter(({ shift }) => shift.jobId === id);
+  return mergeLines(own).map(line => ({ ...line, jobName: name }));
 }

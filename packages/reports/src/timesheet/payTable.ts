@@ -1,4 +1,5 @@
 import { roundMoney } from '@shiftworth/pay';
+import { roundingDifference } from '../roundingDifference';
 import { BLANK, textCell } from './cells';
 import type { Cell, Label, Table, Wording } from './timesheet';
 
@@ -29,8 +30,10 @@ export function payTable<Item>(
     cells: cells.concat({ kind: 'money', amount: round(pay) }),
     note,
   });
-  const difference = round(
-    items.reduce((left, item) => left - round(payOf(item)), round(totalPay)),
+  const difference = roundingDifference(
+    totalPay,
+    items.map(payOf),
+    currencyDigits,
   );
   const totals = columns.slice(1).map(column => column.total ?? BLANK);
   const total = row([textCell(labels.total), ...totals], totalPay);

@@ -6,7 +6,8 @@ import {
   type Totals,
 } from '@shiftworth/pay';
 import type { Instant, Job } from '@shiftworth/records';
-import { BLANK, hoursCell, rateCell, textCell } from './cells';
+import { baseRateCell } from './baseRateCell';
+import { BLANK, hoursCell, textCell } from './cells';
 import type { ColumnOf } from './payTable';
 import type { Cell, Label, Wording } from './timesheet';
 
@@ -17,11 +18,12 @@ export function shiftColumns(
   totals: Totals,
   wording: Wording,
 ): ShiftColumn[] {
-  const names = new Map(jobs.map(({ id, name }) => [id, name]));
+  const jobOf = ({ shift }: PricedShift) =>
+    jobs.find(({ id }) => id === shift.jobId);
   const job: ShiftColumn = {
     label: 'job',
     width: 20,
-    cell: ({ shift }) => textCell(names.get(shift.jobId) ?? ''),
+    cell: priced => textCell(jobOf(priced)?.name ?? ''),
   };
   const hours = (
     label: Label,
@@ -61,7 +63,7 @@ export function shiftColumns(
       label: 'rate',
       width: 10,
       isFigure: true,
-      cell: priced => baseRateCell(priced, wording),
+      cell: priced => baseRateCell(priced, jobOf(priced), wording),
     },
   ];
 }
@@ -78,17 +80,4 @@ function timeCell(instant: Instant | null, priced: PricedShift): Cell {
     time,
     daysLater: daysBetween(priced.date, date),
   };
-}
-
-/** The rate before any multiplier. A share of a salary is no rate, so it is named. */
-function baseRateCell({ lines: [line] }: PricedShift, wording: Wording): Cell {
-  if (!line) {
-    return BLANK;
-  }
-  if (line.kind === 'salary') {
-    return textCell(wording.lineName(line));
-  }
-  return rateCell(
-    line.rate === null ? line.amount : line.rate / (line.multiplier ?? 1),
-  );
 }

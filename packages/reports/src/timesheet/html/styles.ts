@@ -33,6 +33,7 @@ dd { font-weight: bold }
 .summary dl:last-child { border-color: #1D4ED8; color: #1D4ED8 }
 .summary dd { font-size: 16px; line-height: 22px }
 table { width: 100%; border-spacing: 0 }
+.dense { font-size: ${FONT_SIZE - 1}px }
 th, td { padding: 5px 3px; text-align: left; vertical-align: top; white-space: pre }
 th { border-bottom: 1px solid #0F172A }
 td { border-top: 1px solid #E1E7F0 }

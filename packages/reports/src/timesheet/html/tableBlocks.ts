@@ -12,6 +12,7 @@ import { wrapText } from './wrapText';
 
 const DIGIT_WIDTH = 0.57 * FONT_SIZE;
 const NOTE_WIDTH = CONTENT_WIDTH - FONT_SIZE;
+const MOST_COLUMNS_AT_FULL_SIZE = 11;
 
 export function tableBlocks(table: Table, wording: Wording): TableBlocks {
   const { title, columns, rows, closingRows } = table;
@@ -24,9 +25,11 @@ export function tableBlocks(table: Table, wording: Wording): TableBlocks {
     column =>
       `<th${alignmentOf(column)} style="width:${column.width}ch">${escapeHtml(column.label)}</th>`,
   );
+  const size =
+    columns.length > MOST_COLUMNS_AT_FULL_SIZE ? ' class="dense"' : '';
   return {
     start: {
-      html: `<h2>${escapeHtml(title)}</h2><table><thead><tr>${headings.join('')}</tr></thead><tbody>`,
+      html: `<h2>${escapeHtml(title)}</h2><table${size}><thead><tr>${headings.join('')}</tr></thead><tbody>`,
       height: TABLE_TITLE_HEIGHT + LINE_HEIGHT + ROW_PADDING,
     },
     rows: [
