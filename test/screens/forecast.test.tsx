@@ -35,3 +35,21 @@ test('a salary stays the salary', async () => {
     screen.getByLabelText('Expected for March 2026, £3,000.00'),
   ).toBeOnTheScreen();
 });
+
+test('a rounding row makes the rows add up to the total', async () => {
+  await openForecast({ jobs: [aJob({ rate: 20.00005 })] });
+  expect(
+    screen.getByLabelText('Expected for March 2026, £3,520.01'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rounding, £0.01')).toBeOnTheScreen();
+});
+
+test('a day of leave is part of the salary, not pay on top', async () => {
+  await openForecast({
+    jobs: [aJob({ rules: { rateType: 'fixed', fixedAmount: 3000 } })],
+    shifts: [{ ...TWO_WEEKS[0], type: 'leave' }, ...TWO_WEEKS.slice(1)],
+  });
+  expect(
+    screen.getByLabelText(/^Fixed salary, .*£3,000.00$/),
+  ).toBeOnTheScreen();
+});

@@ -6,17 +6,14 @@ import { Card, Section, Text } from '../../ui';
 
 export function LinesSection({ payslip }: { payslip: Payslip }) {
   const { t } = useTranslation();
-  const { lines, rounding, totals } = payslip;
+  const { lines, totals } = payslip;
   return (
     <Section title={t('payslip.lines')}>
       <Card>
         {lines.length > 0 ? (
-          <PayLines lines={lines} />
+          <PayLines lines={lines} total={totals.pay} />
         ) : (
           <Text color="muted">{t('payslip.noShifts')}</Text>
-        )}
-        {rounding !== 0 && (
-          <AmountRow name={t('payslip.rounding')} amount={rounding} />
         )}
         <AmountRow total name={t('payslip.gross')} amount={totals.pay} />
       </Card>

@@ -27,13 +27,13 @@ export function SummaryCard({ job, payslip }: { job: Job; payslip: Payslip }) {
           {format.range(period)}
         </Text>
         <Text variant="caption" color="muted" centered>
-          {[
-            job.name,
-            payday && t('payslip.payday', { date: format.day(payday) }),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          {job.name}
         </Text>
+        {payday !== null && (
+          <Text variant="caption" color="muted" centered>
+            {t('payslip.payday', { date: format.day(payday) })}
+          </Text>
+        )}
       </Column>
       <HeroAmount
         label={t(isOver ? 'payslip.expected' : 'payslip.expectedSoFar')}

@@ -1,15 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MINUTE, periodOf, pricingRange, type Totals } from '@shiftworth/pay';
+import { MINUTE, periodOf, pricingRange } from '@shiftworth/pay';
 import {
   forecastMonth,
   forecastRange,
   type Forecast,
 } from '@shiftworth/reports';
-import { AmountRow } from '../../components/AmountRow';
 import { HeroAmount } from '../../components/HeroAmount';
 import { Loaded } from '../../components/Loaded';
-import { Readings } from '../../components/Readings';
 import { useNow } from '../../hooks/useNow';
 import { usePlannedShifts } from '../../hooks/usePlannedShifts';
 import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
@@ -18,6 +16,7 @@ import { useFormat } from '../../providers/FormatProvider';
 import { openShiftSlot } from '../../store/slots';
 import { Banner, Card, Text } from '../../ui';
 import { CardHeading } from './CardHeading';
+import { ForecastBreakdown } from './ForecastBreakdown';
 import { SimulatorButton } from './SimulatorButton';
 import type { StatsCardProps } from './statsCardProps';
 
@@ -53,7 +52,7 @@ export function ForecastCard({ jobs, today, onRetry }: StatsCardProps) {
               )}
               amount={forecast.total.pay}
             />
-            {looksAhead(forecast) && <Breakdown {...forecast} />}
+            {looksAhead(forecast) && <ForecastBreakdown {...forecast} />}
             <Basis {...forecast} />
           </>
         )}
@@ -65,40 +64,6 @@ export function ForecastCard({ jobs, today, onRetry }: StatsCardProps) {
 
 function looksAhead({ basis, plannedCount }: Forecast): boolean {
   return basis !== null || plannedCount > 0;
-}
-
-function Breakdown({ total, salary, earned, expected }: Forecast) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const hasSalary = salary > 0;
-  const workIn = ({ shifts, workedMin }: Totals) =>
-    t('stats.forecast.work', {
-      shifts: t('shift.count', { count: shifts }),
-      time: format.duration(workedMin),
-    });
-  return (
-    <>
-      <Readings
-        readings={[
-          { label: t('stats.hours'), figure: format.duration(total.workedMin) },
-          { label: t('shift.overtime'), figure: format.duration(total.otMin) },
-        ]}
-      />
-      {hasSalary && (
-        <AmountRow name={t('stats.forecast.salary')} amount={salary} />
-      )}
-      <AmountRow
-        name={t(`stats.forecast.${hasSalary ? 'earnedOnTop' : 'earned'}`)}
-        detail={workIn(earned)}
-        amount={earned.pay}
-      />
-      <AmountRow
-        name={t(`stats.forecast.${hasSalary ? 'expectedOnTop' : 'expected'}`)}
-        detail={workIn(expected)}
-        amount={expected.pay}
-      />
-    </>
-  );
 }
 
 function Basis({ basis, plannedCount, jobsWithoutPattern }: Forecast) {

@@ -6,7 +6,7 @@ import type { PricedShift } from '@shiftworth/pay';
 import { habitsOf, RECENT_WEEKS, recentRange } from '@shiftworth/reports';
 import { Loaded } from '../../components/Loaded';
 import { useFormat } from '../../providers/FormatProvider';
-import { Card, Column, Icon, Row, Text, type Glyph } from '../../ui';
+import { Card, Icon, Row, Text, type Glyph } from '../../ui';
 import { CardHeading } from './CardHeading';
 import type { StatsCardProps } from './statsCardProps';
 import { useShiftsOfJobs } from './useShiftsOfJobs';
@@ -68,12 +68,12 @@ function Habit({ glyph, name, figure }: HabitProps) {
   return (
     <Row gap="md" accessible aria-label={`${name}, ${figure}`}>
       <Icon glyph={glyph} color="accent" />
-      <Column grow>
+      <Row grow wrap spread gap="xs">
         <Text>{name}</Text>
-      </Column>
-      <Text variant="strong" tabular>
-        {figure}
-      </Text>
+        <Text variant="strong" tabular>
+          {figure}
+        </Text>
+      </Row>
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import {
   percentChange,
@@ -11,8 +12,9 @@ import { Loaded } from '../../components/Loaded';
 import { useSettings } from '../../hooks/useSettings';
 import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
 import { useFormat } from '../../providers/FormatProvider';
-import { Badge, Card, Column, Row, Segments, SideBySide, Text } from '../../ui';
+import { Badge, Card, Column, Row, Segments, Text } from '../../ui';
 import { CardHeading } from './CardHeading';
+import { StatFigure } from './StatFigure';
 import type { StatsCardProps } from './statsCardProps';
 
 const UNITS: StatsUnit[] = ['week', 'month'];
@@ -47,7 +49,7 @@ function Comparison({ current, previous, hasSalary }: Trend) {
   const format = useFormat();
   return (
     <>
-      <SideBySide>
+      <Row wrap gap="md" style={styles.changes}>
         <Change
           name={t('stats.hours')}
           before={previous.totals.workedMin}
@@ -60,7 +62,7 @@ function Comparison({ current, previous, hasSalary }: Trend) {
           after={current.totals.pay}
           write={format.money}
         />
-      </SideBySide>
+      </Row>
       <Text variant="caption" color="muted">
         {t('stats.trend.compared', {
           current: format.range(current.range),
@@ -97,15 +99,14 @@ function Change({ name, before, after, write }: ChangeProps) {
   return (
     <Column
       gap="xs"
+      style={styles.change}
       accessible
       aria-label={[name, write(after), was, verdict].filter(Boolean).join(', ')}
     >
       <Text variant="overline" color="muted">
         {name}
       </Text>
-      <Text variant="figure" tabular>
-        {write(after)}
-      </Text>
+      <StatFigure variant="figure">{write(after)}</StatFigure>
       <Text variant="caption" color="muted">
         {was}
       </Text>
@@ -127,3 +128,8 @@ function directionOf(change: number) {
   }
   return change > 0 ? 'up' : 'down';
 }
+
+const styles = StyleSheet.create({
+  changes: { alignItems: 'flex-start' },
+  change: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

@@ -3,7 +3,6 @@ import {
   mergeLines,
   paydayOf,
   payPeriodOf,
-  roundMoney,
   totalsOf,
   type PayLine,
   type PricedShift,
@@ -15,7 +14,6 @@ import type {
   LocalDate,
   PayslipCheck,
 } from '@shiftworth/records';
-import { amountOf } from './amountOf';
 import { payslipPeriodOf } from './payslipPeriodOf';
 import { verdictOf, type Verdict } from './verdictOf';
 
@@ -25,8 +23,6 @@ export interface Payslip {
   /** Null when these dates are not a whole period of the job's present schedule. */
   payday: LocalDate | null;
   lines: PayLine[];
-  /** What the rounded lines lack to add up to the rounded total. */
-  rounding: number;
   totals: Totals;
   /** Undefined until the real payslip has been entered. */
   verdict: Verdict | undefined;
@@ -79,23 +75,17 @@ function payslipFor(
   period: DateRange,
   { job, priced, checks, digits }: Sources,
 ): Payslip {
-  const round = (amount: number) => roundMoney(amount, digits);
   const shifts = priced.filter(
     ({ shift, date }) => isWithin(date, period) && shift.jobId === job.id,
   );
   const check = checks.find(
     other => other.jobId === job.id && other.period.from === period.from,
   );
-  const lines = mergeLines(shifts);
-  const totals = totalsOf(shifts);
   return {
     period,
     payday: paydayFor(job, period),
-    lines,
-    rounding: round(
-      round(totals.pay) - amountOf(lines, ({ amount }) => round(amount)),
-    ),
-    totals,
+    lines: mergeLines(shifts),
+    totals: totalsOf(shifts),
     verdict: check && verdictOf(shifts, check, digits),
   };
 }

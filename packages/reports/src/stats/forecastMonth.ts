@@ -47,9 +47,15 @@ export function forecastMonth(
   );
   return {
     total: totalsOf(priced),
-    salary: salaryIn(priced),
-    earned: besideSalary(priced.filter(({ shift }) => !toCome.has(shift))),
-    expected: besideSalary(priced.filter(({ shift }) => toCome.has(shift))),
+    salary: salaryIn(jobs, priced),
+    earned: besideSalary(
+      jobs,
+      priced.filter(({ shift }) => !toCome.has(shift)),
+    ),
+    expected: besideSalary(
+      jobs,
+      priced.filter(({ shift }) => toCome.has(shift)),
+    ),
     basis: basisOf(outlooks.flatMap(({ pattern }) => pattern ?? [])),
     plannedCount: outlooks
       .flatMap(({ plans }) => plans)
@@ -61,9 +67,9 @@ export function forecastMonth(
   };
 }
 
-function besideSalary(priced: PricedShift[]): Totals {
+function besideSalary(jobs: readonly Job[], priced: PricedShift[]): Totals {
   const totals = totalsOf(priced);
-  return { ...totals, pay: totals.pay - salaryIn(priced) };
+  return { ...totals, pay: totals.pay - salaryIn(jobs, priced) };
 }
 
 function basisOf(patterns: WorkPattern[]): Forecast['basis'] {

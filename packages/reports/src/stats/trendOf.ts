@@ -46,7 +46,7 @@ export function trendOf(
   return {
     current: pointOf(compared, current),
     previous: pointOf(compared, previous),
-    hasSalary: salaryIn(compared) > 0,
+    hasSalary: salaryIn(jobs, compared) > 0,
   };
 }
 

@@ -31,3 +31,14 @@ test('without history, a full-time week at the job’s rate stands in', () => {
     isFromHistory: false,
   });
 });
+
+test('leave on a salary is not counted a second time', () => {
+  const salaried = aJob({
+    rules: { rateType: 'fixed', fixedAmount: 1000, fixedPeriod: 'week' },
+  });
+  const shifts = [
+    ...daysOf([8], { type: 'leave' }),
+    ...daysOf([0, 8, 8, 8, 8]),
+  ];
+  expect(usualWeekOf(salaried, [salaried], shifts, '2026-03-09').rate).toBe(25);
+});

@@ -72,7 +72,7 @@ function averageWeekOf(job: Job, finished: readonly Shift[], today: LocalDate) {
     hours: (workedMin + leaveMin + sickMin) / 60 / weeks,
     overtime: otMin / 60 / weeks,
     pay:
-      (pay - extrasPay - salaryIn(priced)) / weeks +
+      (pay - extrasPay - salaryIn([job], priced)) / weeks +
       weeklySalaryOf(inForce(job.rules, today)),
   };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SeriesPoint, StatsUnit } from '@shiftworth/reports';
 import { Column, Dot, Row, Text, useColors } from '../../../ui';
+import { StatFigure } from '../StatFigure';
 import { BarChart } from './BarChart';
 import { useMeasure } from './useMeasure';
 
@@ -46,9 +47,7 @@ export function SeriesChart({ unit, points }: Props) {
           <Text variant="label" color="muted">
             {reading.words.period}
           </Text>
-          <Text variant="title" tabular>
-            {reading.words.figure}
-          </Text>
+          <StatFigure variant="title">{reading.words.figure}</StatFigure>
           <Row>
             {reading.overtime > 0 && <Dot color={colors.success} />}
             <Text variant="caption" color="muted" tabular>
