@@ -218,3 +218,12 @@ describe('voice notes', () => {
     expect(audio.activity().name).toBe('idle');
   });
 });
+
+test('a launch erases only the files that no entry holds', async () => {
+  const { phone, files } = await startEntry();
+  await tap('Photos');
+  await tap('Done');
+  await files.write('stray.jpg', btoa('stray'));
+  await phone.relaunch();
+  expect([...files.names.values()].map(atob)).toEqual(['memory://library/0']);
+});

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useAutomaticBackup } from '../hooks/useAutomaticBackup';
 import { BackupRunnerContext } from '../hooks/useBackupStatus';
+import { useStrayFileSweep } from '../hooks/useStrayFileSweep';
 import { createBackupRunner } from '../store/backup/backupRunner';
 import { RestoreErrorProvider } from './RestoreErrorProvider';
 import { useServices } from './ServicesProvider';
@@ -11,6 +12,7 @@ export function BackupProvider({ children }: { children: ReactNode }) {
   const store = useRecordStore();
   const { files } = useServices().media;
   const [runner] = useState(() => createBackupRunner(store, files));
+  useStrayFileSweep();
   return (
     <BackupRunnerContext.Provider value={runner}>
       <RestoreErrorProvider>{children}</RestoreErrorProvider>

@@ -82,5 +82,5 @@ export function AttachBar({ editor, recorder }: Props) {
 
 const styles = StyleSheet.create({
   tool: { alignItems: 'center', gap: space.xxs, padding: space.xs },
-  done: { flexGrow: 1, marginStart: space.sm },
+  done: { flexGrow: 1 },
 });
