@@ -12,7 +12,6 @@ const untranspiled = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@formatjs',
   '@gorhom',
   '@noble',
   '@notifee',

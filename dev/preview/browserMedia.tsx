@@ -31,6 +31,12 @@ const files: Media['files'] = {
     const cache = await caches.open(CACHE);
     await cache.delete(name);
   },
+  async list() {
+    const cache = await caches.open(CACHE);
+    return (await cache.keys()).map(({ url }) =>
+      url.slice(url.lastIndexOf('/') + 1),
+    );
+  },
   async removeAll() {
     await caches.delete(CACHE);
   },
