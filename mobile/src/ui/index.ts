@@ -15,6 +15,7 @@ export { SegmentsField } from './fields/SegmentsField';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
 export { FigureTile } from './FigureTile';
+export { Hint } from './Hint';
 export { Icon, type Glyph } from './Icon';
 export { IconButton } from './IconButton';
 export { Column, Row } from './layout';

@@ -9,6 +9,7 @@ export {
 export { DAY, HOUR, MINUTE, SECOND } from './calendar/units';
 export { clockTimeOf, instantAt, localDateOf } from './calendar/zones';
 export { currentRate, type CurrentRate } from './currentRate';
+export { dateOfShift } from './dateOfShift';
 export { mergeLines } from './mergeLines';
 export type { PayLine, PayLineKind } from './payLine';
 export { nextPayday, paydayOf } from './payroll/payday';
@@ -18,4 +19,5 @@ export type { PricedShift } from './pricedShift';
 export { priceAsEarned, priceShifts } from './priceShifts';
 export { pricingRange } from './pricingRange';
 export { roundMoney } from './roundMoney';
+export { sumOf } from './sumOf';
 export { totalsOf, type Totals } from './totalsOf';

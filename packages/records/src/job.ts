@@ -40,6 +40,13 @@ export const jobSchema = z.object({
 export type Rate = z.infer<typeof rateSchema>;
 export type Job = z.infer<typeof jobSchema>;
 
+export function jobOf(
+  jobs: readonly Job[],
+  jobId: string | null | undefined,
+): Job | undefined {
+  return jobs.find(({ id }) => id === jobId);
+}
+
 export function rateAmountOn(
   job: Job,
   rateId: string,
