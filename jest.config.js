@@ -32,6 +32,8 @@ const platform = process.env.PLATFORM ?? 'ios';
 module.exports = {
   // The first test of a file also compiles the app when Jest's cache is cold.
   testTimeout: 60_000,
+  // By default Jest leaves a core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
   projects: [
     {
       ...common,

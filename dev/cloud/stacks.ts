@@ -28,6 +28,6 @@ export function stackOf(projectId: string | undefined): Stack {
   return projectId === testStack.projectId ? testStack : devStack;
 }
 
-export function functionsUrlOf({ projectId, ports }: Stack, host: string) {
-  return `http://${host}:${ports.functions}/${projectId}/us-central1`;
+export function functionsUrlOf({ projectId, ports }: Stack) {
+  return `http://${LOOPBACK}:${ports.functions}/${projectId}/us-central1`;
 }

@@ -4,13 +4,13 @@ import { name } from '../../mobile/app.json';
 import { openDeviceAuth } from '../../mobile/src/services/cloud/openDeviceAuth';
 import { createDeviceServices } from '../../mobile/src/services/createDeviceServices';
 import { createEmulatedCloud } from '../cloud/createEmulatedCloud';
-import { devStack, LOOPBACK } from '../cloud/stacks';
+import { devStack } from '../cloud/stacks';
 import { DevShell } from '../DevShell';
 
 const services = {
   ...createDeviceServices(),
   // Android reaches this address through `adb reverse`. See docs/phone.md.
-  cloud: createEmulatedCloud(openDeviceAuth, devStack, LOOPBACK),
+  cloud: createEmulatedCloud(openDeviceAuth, devStack),
 };
 
 function Root() {

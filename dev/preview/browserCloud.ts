@@ -1,10 +1,10 @@
 import type { FirebaseOptions } from 'firebase/app';
 import { createEmulatedCloud } from '../cloud/createEmulatedCloud';
-import { LOOPBACK, stackOf } from '../cloud/stacks';
+import { stackOf } from '../cloud/stacks';
 
 export function createBrowserCloud() {
   const stack = stackOf(import.meta.env.VITE_FIREBASE_PROJECT);
-  return createEmulatedCloud(openBrowserAuth, stack, LOOPBACK);
+  return createEmulatedCloud(openBrowserAuth, stack);
 }
 
 async function openBrowserAuth(project: FirebaseOptions) {

@@ -6,7 +6,7 @@ import { connectApi } from '@shiftworth/api';
 import { HOUR, MINUTE } from '@shiftworth/pay';
 import { hashedId } from '../../backend/src/services/database';
 import { lastMailTo } from '../../dev/cloud/inbox';
-import { functionsUrlOf, LOOPBACK, stackOf } from '../../dev/cloud/stacks';
+import { functionsUrlOf, stackOf } from '../../dev/cloud/stacks';
 import { server } from './server';
 import {
   apiWith,
@@ -48,7 +48,7 @@ async function storedCodeOf(email) {
 it('mails a code over SMTP from the Functions emulator', async () => {
   const stack = stackOf(process.env.GCLOUD_PROJECT);
   const email = newEmail();
-  await connectApi(functionsUrlOf(stack, LOOPBACK))('requestCode', { email });
+  await connectApi(functionsUrlOf(stack))('requestCode', { email });
   expect(await lastMailTo(stack, email)).toMatch(/Your code is \d{6}\./);
 });
 

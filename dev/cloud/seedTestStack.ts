@@ -1,4 +1,0 @@
-import { seed } from './seed';
-import { testStack } from './stacks';
-
-seed(testStack);
