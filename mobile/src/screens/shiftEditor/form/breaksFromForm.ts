@@ -1,4 +1,4 @@
-import { clockTimeOf, HOUR, localDateOf } from '@shiftworth/pay';
+import { clockTimeOf, dateOfShift, HOUR, localDateOf } from '@shiftworth/pay';
 import type {
   Break,
   ClockTime,
@@ -10,7 +10,8 @@ import {
   momentsDuring,
   momentsOn,
   nextMoment,
-  withinItsMinute,
+  snapEnd,
+  snapStart,
 } from './moments';
 import type { BreakForm, ShiftSpan } from './shiftForm';
 
@@ -41,8 +42,8 @@ export function breaksFromForm(
       return {
         id,
         paid,
-        start: Math.max(...withinItsMinute(start, edges)),
-        end: Math.min(...withinItsMinute(end, [shift.end])),
+        start: snapStart(start, edges),
+        end: snapEnd(end, [shift.end]),
       };
     })
     .sort((a, b) => a.start - b.start);
@@ -55,10 +56,7 @@ function startOf(form: BreakForm, shift: ShiftSpan, saved?: Break): Instant {
     saved?.start,
   );
   const inside = form.onLaterDay ? second : first;
-  return (
-    inside ??
-    momentOn(localDateOf(shift.start, shift.zone), form.start, shift.zone)
-  );
+  return inside ?? momentOn(dateOfShift(shift), form.start, shift.zone);
 }
 
 function endOf(

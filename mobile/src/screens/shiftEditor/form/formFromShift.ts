@@ -1,4 +1,4 @@
-import { clockTimeOf, localDateOf } from '@shiftworth/pay';
+import { clockTimeOf, dateOfShift } from '@shiftworth/pay';
 import type { Break, Shift } from '@shiftworth/records';
 import { momentsDuring, nextMoment } from './moments';
 import type { BreakForm, ShiftForm, ShiftSpan } from './shiftForm';
@@ -17,7 +17,7 @@ export function formFromShift(shift: Shift): ShiftForm {
     tips: shift.tips ?? null,
     bonus: shift.bonus ?? null,
     mileage: shift.mileage ?? null,
-    date: localDateOf(start, zone),
+    date: dateOfShift(shift),
     start: clockTimeOf(start, zone),
     end: endTime,
     extraDay: nextMoment(start, endTime, zone, end) < end,

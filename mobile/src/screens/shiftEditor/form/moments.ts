@@ -12,7 +12,7 @@ import type { ShiftSpan } from './shiftForm';
 
 // A field shows only hours and minutes. `saved` is the exact instant it held before the edit.
 
-export function wholeMinute(instant: Instant): Instant {
+function wholeMinute(instant: Instant): Instant {
   return Math.floor(instant / MINUTE) * MINUTE;
 }
 
@@ -80,10 +80,16 @@ export function momentsDuring(
   );
 }
 
-/** The moment, and those of the edges that a field would show as the same time. */
-export function withinItsMinute(moment: Instant, edges: Instant[]): Instant[] {
-  return [
-    moment,
-    ...edges.filter(edge => wholeMinute(edge) === wholeMinute(moment)),
-  ];
+/** Moves a start up to the last of the edges that a field shows as the same time. */
+export function snapStart(start: Instant, edges: Instant[]): Instant {
+  return Math.max(start, ...inSameMinute(start, edges));
+}
+
+/** Moves an end back to the first of the edges that a field shows as the same time. */
+export function snapEnd(end: Instant, edges: Instant[]): Instant {
+  return Math.min(end, ...inSameMinute(end, edges));
+}
+
+function inSameMinute(moment: Instant, edges: Instant[]): Instant[] {
+  return edges.filter(edge => wholeMinute(edge) === wholeMinute(moment));
 }

@@ -3,6 +3,7 @@ import { addDays, datesIn, localDateOf, MINUTE } from '@shiftworth/pay';
 import {
   choosableRates,
   findShiftProblem,
+  jobOf,
   type Job,
   type LocalDate,
   type Shift,
@@ -40,10 +41,8 @@ export async function proposeShift(
     mileage: null,
   };
   const last = await latestShift(store);
-  const job =
-    (await store.read(jobsSlot)).find(
-      ({ id, archived }) => id === last?.jobId && !archived,
-    ) ?? activeJob;
+  const lastJob = jobOf(await store.read(jobsSlot), last?.jobId);
+  const job = lastJob && !lastJob.archived ? lastJob : activeJob;
   const rate = choosableRates(job, blank.date, isPremium).find(
     ({ id }) => id === last?.rateId,
   );
@@ -63,7 +62,7 @@ function repeatOf(last: Shift) {
   return {
     ...(!isMistap && { start, end }),
     type,
-    // Seconds are not repeated, so neither is what only they made up.
+    // Seconds are not repeated, so an extra day or a break of mere seconds goes too.
     extraDay: extraDay && start !== end,
     breaks: breaks
       .filter(pause => pause.start !== pause.end)

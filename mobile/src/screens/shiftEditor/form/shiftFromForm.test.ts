@@ -36,6 +36,7 @@ test.each([
     ),
   ],
   ['less than a minute', clocked(span('03-02T09:00:20', '03-02T09:00:41'))],
+  ['the mark of a call-out', aShift({ calledIn: true })],
   ['a day and some seconds', clocked(span('03-02T09:00:20', '03-03T09:00:41'))],
   [
     'a break on its second day',

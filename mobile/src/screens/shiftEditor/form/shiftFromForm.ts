@@ -1,7 +1,7 @@
 import { addDays, localDateOf } from '@shiftworth/pay';
 import type { Instant, Shift, FinishedShift } from '@shiftworth/records';
 import { breaksFromForm } from './breaksFromForm';
-import { momentOn, nextMoment, withinItsMinute } from './moments';
+import { momentOn, nextMoment, snapEnd, snapStart } from './moments';
 import type { ShiftForm } from './shiftForm';
 
 /** The shift that a form stands for. */
@@ -31,6 +31,8 @@ export function shiftFromForm(
   const start = startOf(form, subject, others);
   const span = { start, end: endOf(form, start, subject, others), zone };
   return {
+    // What the form does not show stays as it was.
+    ...saved,
     ...span,
     id,
     jobId,
@@ -53,9 +55,7 @@ function startOf(
 ): Instant {
   const start = momentOn(form.date, form.start, zone, saved?.start);
   const edges = others.flatMap(other => other.end ?? []);
-  return start === saved?.start
-    ? start
-    : Math.max(...withinItsMinute(start, edges));
+  return start === saved?.start ? start : snapStart(start, edges);
 }
 
 function endOf(
@@ -70,5 +70,5 @@ function endOf(
     ? momentOn(addDays(localDateOf(first, zone), 1), form.end, zone, savedEnd)
     : first;
   const edges = others.map(other => other.start).filter(edge => edge > start);
-  return end === savedEnd ? end : Math.min(...withinItsMinute(end, edges));
+  return end === savedEnd ? end : snapEnd(end, edges);
 }
