@@ -3,6 +3,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStrayFileSweep } from './hooks/background/useStrayFileSweep';
 import { useSettings } from './hooks/useSettings';
 import { AppNavigator } from './navigation/AppNavigator';
 import { BackgroundWork } from './providers/BackgroundWork';
@@ -33,8 +34,10 @@ export function App({ services }: { services: Services }) {
   );
 }
 
+/** Sheets, dialogs and toasts are inside the lock, so that it covers them. */
 function LaunchedApp() {
   const { currency } = useSettings();
+  useStrayFileSweep();
   return (
     <FormatProvider currency={currency}>
       <UnsavedInputProvider>

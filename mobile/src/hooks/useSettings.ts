@@ -8,3 +8,8 @@ export function useSettings(): Settings {
   const { currency, weekStartsOn } = useServices().locale;
   return useSlot(settingsSlot) ?? { currency, weekStartsOn };
 }
+
+/** Whether onboarding is done. */
+export function useIsSetUp(): boolean {
+  return useSlot(settingsSlot) !== null;
+}

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSlot } from '../hooks/useSlot';
+import { useIsSetUp } from '../hooks/useSettings';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { DeleteAccountScreen } from '../screens/deleteAccount/DeleteAccountScreen';
@@ -24,7 +24,6 @@ import { ShiftEditorScreen } from '../screens/shiftEditor/ShiftEditorScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { SimulatorScreen } from '../screens/simulator/SimulatorScreen';
 import { TemplateEditorScreen } from '../screens/templateEditor/TemplateEditorScreen';
-import { settingsSlot } from '../store/slots';
 import { useColors } from '../ui';
 import type { AppRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -33,7 +32,7 @@ const Stack = createNativeStackNavigator<AppRoutes>();
 
 export function AppNavigator() {
   const colors = useColors();
-  const isSetUp = useSlot(settingsSlot) !== null;
+  const isSetUp = useIsSetUp();
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.page },

@@ -9,7 +9,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
-import { useSignInPrompt } from '../hooks/useSignInPrompt';
+import { useSignInPrompt } from '../hooks/background/useSignInPrompt';
 import { DiaryScreen } from '../screens/diary/DiaryScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';

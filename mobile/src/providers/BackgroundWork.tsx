@@ -1,6 +1,6 @@
-import { useCommunityUpload } from '../hooks/useCommunityUpload';
-import { useEntitlementRefresh } from '../hooks/useEntitlementRefresh';
-import { useReminders } from '../hooks/useReminders';
+import { useCommunityUpload } from '../hooks/background/useCommunityUpload';
+import { useEntitlementRefresh } from '../hooks/background/useEntitlementRefresh';
+import { useReminders } from '../hooks/background/useReminders';
 
 /** What runs for as long as the app does, whichever screen is open. */
 export function BackgroundWork() {

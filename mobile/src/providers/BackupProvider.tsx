@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useAutomaticBackup } from '../hooks/useAutomaticBackup';
+import { useAutomaticBackup } from '../hooks/background/useAutomaticBackup';
 import { BackupRunnerContext } from '../hooks/useBackupStatus';
-import { useStrayFileSweep } from '../hooks/useStrayFileSweep';
 import { createBackupRunner } from '../store/backup/backupRunner';
 import { RestoreErrorProvider } from './RestoreErrorProvider';
 import { useServices } from './ServicesProvider';
@@ -12,7 +11,6 @@ export function BackupProvider({ children }: { children: ReactNode }) {
   const store = useRecordStore();
   const { files } = useServices().media;
   const [runner] = useState(() => createBackupRunner(store, files));
-  useStrayFileSweep();
   return (
     <BackupRunnerContext.Provider value={runner}>
       <RestoreErrorProvider>{children}</RestoreErrorProvider>

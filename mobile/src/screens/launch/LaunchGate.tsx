@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Failure } from '../../i18n/Failure';
+import { RelaunchProvider } from '../../providers/RelaunchProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { StoreProvider } from '../../providers/StoreProvider';
 import type { RecordStore } from '../../store/core/recordStore';
 import { openRecordStore } from '../../store/openRecordStore';
 import { CrashBoundary } from './CrashBoundary';
-import { RelaunchProvider } from './RelaunchProvider';
 import { StoppedPage } from './StoppedPage';
 
 type Outcome = { store: RecordStore } | { error: unknown };

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TaskButton } from '../../components/TaskButton';
 import { useTask } from '../../hooks/useTask';
+import { useRelaunch } from '../../providers/RelaunchProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { wipeLocalData } from '../../store/lock/wipeLocalData';
 import { Notice, Screen, TextField } from '../../ui';
-import { useRelaunch } from '../launch/RelaunchProvider';
 
 export function ErasePage({ onBack }: { onBack(): void }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../providers/ServicesProvider';
-import { useRecordStore } from '../providers/StoreProvider';
-import { expireSession } from '../store/account/accountActions';
-import { useToast } from '../ui';
-import { useAttempt } from './useAttempt';
-import { useCloudSession } from './useCloud';
+import { useServices } from '../../providers/ServicesProvider';
+import { useRecordStore } from '../../providers/StoreProvider';
+import { expireSession } from '../../store/account/accountActions';
+import { useToast } from '../../ui';
+import { useAttempt } from '../useAttempt';
+import { useCloudSession } from '../useCloud';
 
 /** Offers a new sign-in when the session ends by itself, as it does after a 401. */
 export function useSignInPrompt(): void {

@@ -1,16 +1,16 @@
 import { useEffect, useRef } from 'react';
 import { ApiError } from '@shiftworth/api';
 import { HOUR } from '@shiftworth/pay';
-import { useRecordStore } from '../providers/StoreProvider';
-import { communitySlot } from '../store/community/communitySlot';
-import { syncCommunity } from '../store/community/syncCommunity';
-import { useAppState } from './useAppState';
-import { useAttempt } from './useAttempt';
-import { useCloudSession } from './useCloud';
-import { useIsOnline } from './useIsOnline';
-import { useNow } from './useNow';
-import { useIsPremium } from './usePremium';
-import { useSlot } from './useSlot';
+import { useRecordStore } from '../../providers/StoreProvider';
+import { communitySlot } from '../../store/community/communitySlot';
+import { syncCommunity } from '../../store/community/syncCommunity';
+import { useAppState } from '../useAppState';
+import { useAttempt } from '../useAttempt';
+import { useCloudSession } from '../useCloud';
+import { useIsOnline } from '../useIsOnline';
+import { useNow } from '../useNow';
+import { useIsPremium } from '../usePremium';
+import { useSlot } from '../useSlot';
 
 /**
  * Syncs when consent changes, when the app comes to the front or back online, and hourly.

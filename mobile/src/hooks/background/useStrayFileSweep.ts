@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { Failure } from '../i18n/Failure';
-import { useServices } from '../providers/ServicesProvider';
-import { useRecordStore } from '../providers/StoreProvider';
-import { removeStrayFiles } from '../store/diary/removeStrayFiles';
+import { Failure } from '../../i18n/Failure';
+import { useServices } from '../../providers/ServicesProvider';
+import { useRecordStore } from '../../providers/StoreProvider';
+import { removeStrayFiles } from '../../store/diary/removeStrayFiles';
 
 /** Once a launch, erases diary files that were left behind when the app was killed. */
 export function useStrayFileSweep() {

@@ -1,11 +1,10 @@
 import { useEffect } from 'react';
 import { HOUR, MINUTE, SECOND } from '@shiftworth/pay';
-import { settingsSlot } from '../store/slots';
-import { useAppState } from './useAppState';
-import { useBackupRunner, useBackupStatus } from './useBackupStatus';
-import { useCloudObstacle, useCloudSession } from './useCloud';
-import { useNow } from './useNow';
-import { useSlot } from './useSlot';
+import { useAppState } from '../useAppState';
+import { useBackupRunner, useBackupStatus } from '../useBackupStatus';
+import { useCloudObstacle, useCloudSession } from '../useCloud';
+import { useNow } from '../useNow';
+import { useIsSetUp } from '../useSettings';
 
 const BETWEEN_BACKUPS_MS = 6 * HOUR;
 /** Keeps a backup clear of the launch, and of the tap that made it due. */
@@ -19,7 +18,7 @@ export function useAutomaticBackup(): void {
   const obstacle = useCloudObstacle();
   const appState = useAppState();
   const now = useNow(MINUTE);
-  const isSetUp = useSlot(settingsSlot) !== null;
+  const isSetUp = useIsSetUp();
   const { lastAt, hasChanges, isRequested, conflict, isOtherAccount } =
     useBackupStatus();
   // A clock that was once far ahead must not hold backups up.

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { useServices } from '../providers/ServicesProvider';
-import { useRecordStore } from '../providers/StoreProvider';
-import { syncEntitlement } from '../store/account/syncEntitlement';
-import { premiumUntilSlot } from '../store/slots';
-import { useAppState } from './useAppState';
-import { useAttempt } from './useAttempt';
-import { useCloudSession } from './useCloud';
-import { useIsOnline } from './useIsOnline';
-import { useSlot } from './useSlot';
+import { useServices } from '../../providers/ServicesProvider';
+import { useRecordStore } from '../../providers/StoreProvider';
+import { syncEntitlement } from '../../store/account/syncEntitlement';
+import { premiumUntilSlot } from '../../store/slots';
+import { useAppState } from '../useAppState';
+import { useAttempt } from '../useAttempt';
+import { useCloudSession } from '../useCloud';
+import { useIsOnline } from '../useIsOnline';
+import { useSlot } from '../useSlot';
 
 /** Syncs premium when the app comes to the front or back online, and after a sign-in or a purchase. */
 export function useEntitlementRefresh(): void {

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useProvided } from '../../providers/useProvided';
+import { useProvided } from './useProvided';
 
 const RelaunchContext = createContext<(() => void) | null>(null);
 
