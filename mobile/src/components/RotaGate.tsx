@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '@shiftworth/records';
 import { useActiveJob } from '../hooks/useActiveJob';
 import { useRota, type Rota } from '../hooks/useRota';
-import { Button, Notice, Screen } from '../ui';
+import { Screen } from '../ui';
 import { Loaded } from './Loaded';
+import { NoJobNotice } from './NoJobNotice';
 
 interface Props {
   children(rota: Rota, activeJob: Job): ReactNode;
@@ -28,17 +29,7 @@ function Attempt({ children, onRetry }: Props & { onRetry(): void }) {
   return (
     <Screen title={t('rota.title')} onBack={navigation.goBack}>
       <Loaded {...rota} onRetry={onRetry}>
-        {() => (
-          <Notice
-            title={t('editor.noJob.title')}
-            message={t('editor.noJob.message')}
-          >
-            <Button
-              label={t('editor.noJob.action')}
-              onPress={() => navigation.navigate('Jobs')}
-            />
-          </Notice>
-        )}
+        {() => <NoJobNotice />}
       </Loaded>
     </Screen>
   );

@@ -4,7 +4,10 @@ import { JobFormPages } from '../../components/jobForm/JobFormPages';
 import { JobNameField } from '../../components/jobForm/JobNameField';
 import { JobPayFields } from '../../components/jobForm/JobPayFields';
 import { RuleRows } from '../../components/jobForm/RuleRows';
-import { RULE_GROUPS } from '../../components/jobForm/ruleGroups';
+import {
+  RULE_GROUPS,
+  type RuleGroupName,
+} from '../../components/jobForm/ruleGroups';
 import { TaskButton } from '../../components/TaskButton';
 import type { AppRoutes } from '../../navigation/routes';
 import { Screen, Section } from '../../ui';
@@ -13,7 +16,17 @@ import { ExtraRates } from './ExtraRates';
 import { FromWhenSheet } from './FromWhenSheet';
 import { PayChanges } from './PayChanges';
 import { RetireButtons } from './RetireButtons';
-import { useJobEditor } from './useJobEditor';
+import { useJobEditor, type JobEditor } from './useJobEditor';
+
+const PAY_RULES: RuleGroupName[] = [
+  'overtime',
+  'night',
+  'premiums',
+  'duty',
+  'time',
+  'mileage',
+];
+const PAYSLIP_RULES: RuleGroupName[] = ['payPeriod', 'deductions'];
 
 export function JobEditorScreen({
   navigation,
@@ -22,52 +35,23 @@ export function JobEditorScreen({
   const { t } = useTranslation();
   const { jobId, onlyRules } = route.params;
   const editor = useJobEditor(jobId);
-  const { job, form, saving } = editor;
   const group = onlyRules && RULE_GROUPS[onlyRules];
-
-  const footer = (
-    <TaskButton task={saving} label={t('ui.save')} onPress={editor.submit} />
-  );
-
+  const titleKey = jobId ? 'jobs.edit' : 'jobs.new';
   return (
-    <JobFormPages form={form}>
-      {group ? (
-        <Screen
-          title={t(group.titleKey)}
-          onBack={navigation.goBack}
-          footer={footer}
-        >
-          <group.Fields />
-        </Screen>
-      ) : (
-        <Screen
-          title={t(jobId ? 'jobs.edit' : 'jobs.new')}
-          onBack={navigation.goBack}
-          footer={footer}
-        >
-          <JobNameField />
-          <ColorField />
-          <JobPayFields />
-          <ExtraRates />
-          <Section title={t('job.rules')}>
-            <RuleRows
-              groups={[
-                'overtime',
-                'night',
-                'premiums',
-                'duty',
-                'time',
-                'mileage',
-              ]}
-            />
-          </Section>
-          <Section title={t('job.payslip')}>
-            <RuleRows groups={['payPeriod', 'deductions']} />
-          </Section>
-          {job && <PayChanges job={job} onRemoved={editor.startOver} />}
-          {job && <RetireButtons job={job} onDeleted={editor.leave} />}
-        </Screen>
-      )}
+    <JobFormPages form={editor.form}>
+      <Screen
+        title={t(group?.titleKey ?? titleKey)}
+        onBack={navigation.goBack}
+        footer={
+          <TaskButton
+            task={editor.saving}
+            label={t('ui.save')}
+            onPress={editor.submit}
+          />
+        }
+      >
+        {group ? <group.Fields /> : <WholeJob editor={editor} />}
+      </Screen>
       {editor.needsDate && (
         <FromWhenSheet
           onChoose={editor.saveFrom}
@@ -75,5 +59,26 @@ export function JobEditorScreen({
         />
       )}
     </JobFormPages>
+  );
+}
+
+function WholeJob({ editor }: { editor: JobEditor }) {
+  const { t } = useTranslation();
+  const { job } = editor;
+  return (
+    <>
+      <JobNameField />
+      <ColorField />
+      <JobPayFields />
+      <ExtraRates />
+      <Section title={t('job.rules')}>
+        <RuleRows groups={PAY_RULES} />
+      </Section>
+      <Section title={t('job.payslip')}>
+        <RuleRows groups={PAYSLIP_RULES} />
+      </Section>
+      {job && <PayChanges job={job} onRemoved={editor.refill} />}
+      {job && <RetireButtons job={job} onDeleted={editor.leave} />}
+    </>
   );
 }

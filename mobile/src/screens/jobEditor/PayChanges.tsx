@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '@shiftworth/pay';
 import {
@@ -43,6 +43,12 @@ export function PayChanges({
     }
   }
 
+  function termsFrom(date: LocalDate) {
+    const pay = format.jobPay(job, date);
+    const changesRules = job.rules.some(({ from }) => from === date);
+    return changesRules ? t('jobs.changes.withRules', { pay }) : pay;
+  }
+
   if (oldest === undefined) {
     return null;
   }
@@ -53,14 +59,7 @@ export function PayChanges({
           <ListRow
             key={date}
             title={t('jobs.changes.from', { date: format.date(date) })}
-            detail={t(
-              job.rules.some(({ from }) => from === date)
-                ? 'jobs.changes.withRules'
-                : 'jobs.changes.payOnly',
-              {
-                pay: format.jobPay(job, date),
-              },
-            )}
+            detail={termsFrom(date)}
             trailing={
               index === 0 && (
                 <IconButton

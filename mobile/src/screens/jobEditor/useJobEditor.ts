@@ -3,6 +3,7 @@ import {
   changesPay,
   formFromJob,
   jobFormSchema,
+  jobOf,
   reviseJob,
   type Job,
   type JobForm,
@@ -19,13 +20,16 @@ import { useRecordStore } from '../../providers/StoreProvider';
 import { addJob, updateJob } from '../../store/jobActions';
 import { jobsSlot, shiftIndexSlot } from '../../store/slots';
 
+export type JobEditor = ReturnType<typeof useJobEditor>;
+
+/** A change to the pay of worked shifts is saved only once the user says from when. */
 export function useJobEditor(jobId: string | undefined) {
   const store = useRecordStore();
   const today = useToday();
   const { weekStartsOn } = useSettings();
   const jobs = useSlot(jobsSlot);
   const { countByJob } = useSlot(shiftIndexSlot);
-  const job = jobs.find(({ id }) => id === jobId);
+  const job = jobOf(jobs, jobId);
 
   const [before, setBefore] = useState(() =>
     job ? formFromJob(job, today) : blankJobForm(weekStartsOn, jobs),
@@ -56,7 +60,8 @@ export function useJobEditor(jobId: string | undefined) {
     }
   });
 
-  function startOver(changed: Job) {
+  /** Shows a job that was saved meanwhile, keeping what the user has typed. */
+  function refill(changed: Job) {
     const values = formFromJob(changed, today);
     setBefore(values);
     form.reset(values, { keepDirtyValues: true });
@@ -68,7 +73,7 @@ export function useJobEditor(jobId: string | undefined) {
     saving,
     submit,
     leave,
-    startOver,
+    refill,
     needsDate: awaitingDate !== undefined,
     saveFrom: (from: LocalDate | null) =>
       awaitingDate && save(awaitingDate, from),

@@ -7,7 +7,7 @@ import { useField } from '../../hooks/useField';
 import { Button, Column } from '../../ui';
 import { BreakFields } from './BreakFields';
 import { proposeBreak } from './form/proposeBreak';
-import type { ShiftForm } from './form/shiftForm';
+import type { BreakForm, ShiftForm } from './form/shiftForm';
 import type { WordedProblem } from './useShiftPreview';
 
 interface Props {
@@ -20,6 +20,15 @@ export function BreakList({ shift, problem }: Props) {
   const { control } = useFormContext<ShiftForm>();
   const { value: breaks, onChange } = useField(control, 'breaks');
   const faultyId = problem && 'breakId' in problem && problem.breakId;
+
+  function change(edited: BreakForm) {
+    onChange(
+      breaks.map(pause =>
+        pause.id === edited.id ? { ...edited, isRepeated: false } : pause,
+      ),
+    );
+  }
+
   return (
     <Column gap="md">
       {breaks.map((pause, index) => (
@@ -29,13 +38,7 @@ export function BreakList({ shift, problem }: Props) {
           shift={shift}
           value={pause}
           error={pause.id === faultyId ? problem?.text : undefined}
-          onChange={changed =>
-            onChange(
-              breaks.map(each =>
-                each === pause ? { ...changed, isRepeated: false } : each,
-              ),
-            )
-          }
+          onChange={change}
           onRemove={() => onChange(breaks.filter(each => each !== pause))}
         />
       ))}

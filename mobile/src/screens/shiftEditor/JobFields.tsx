@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Job, Shift } from '@shiftworth/records';
+import { jobOf, type Job, type Shift } from '@shiftworth/records';
 import { RateField } from '../../components/RateField';
 import { useField } from '../../hooks/useField';
 import { useSlot } from '../../hooks/useSlot';
@@ -22,7 +22,7 @@ export function JobFields({ job, saved }: { job: Job; saved?: Shift }) {
     setValue('rateId', id, { shouldDirty: true });
 
   function changeJob(jobId: string) {
-    const chosen = jobs.find(({ id }) => id === jobId);
+    const chosen = jobOf(jobs, jobId);
     if (chosen && chosen !== job) {
       jobField.onChange(jobId);
       changeRate(saved?.jobId === jobId ? saved.rateId : chosen.defaultRateId);

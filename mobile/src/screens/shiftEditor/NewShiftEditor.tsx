@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import type { LocalDate } from '@shiftworth/records';
 import { FailureBanner } from '../../components/FailureBanner';
+import { NoJobNotice } from '../../components/NoJobNotice';
 import { useActiveJob } from '../../hooks/useActiveJob';
 import { useIsPremium } from '../../hooks/usePremium';
 import { useRecordStore } from '../../providers/StoreProvider';
-import { Button, Loading, Notice, Screen } from '../../ui';
+import { Loading, Screen } from '../../ui';
 import { proposeShift } from './form/proposeShift';
 import type { ShiftForm } from './form/shiftForm';
 import { ShiftEditor } from './ShiftEditor';
@@ -36,17 +37,7 @@ export function NewShiftEditor({ date }: { date?: LocalDate }) {
     <Screen title={t('editor.addTitle')} onBack={navigation.goBack}>
       <FailureBanner error={error} />
       {job && error === undefined && <Loading />}
-      {!job && (
-        <Notice
-          title={t('editor.noJob.title')}
-          message={t('editor.noJob.message')}
-        >
-          <Button
-            label={t('editor.noJob.action')}
-            onPress={() => navigation.navigate('Jobs')}
-          />
-        </Notice>
-      )}
+      {!job && <NoJobNotice />}
     </Screen>
   );
 }

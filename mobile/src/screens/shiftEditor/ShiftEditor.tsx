@@ -2,11 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MINUTE } from '@shiftworth/pay';
 import { FailureBanner } from '../../components/FailureBanner';
-import { SaveTemplateButton } from '../../components/SaveTemplateButton';
-import { ShiftTimeline } from '../../components/ShiftTimeline';
-import { useNow } from '../../hooks/useNow';
 import { Banner, Card, IconButton, Screen } from '../../ui';
 import { BreakList } from './BreakList';
 import { DetailFields } from './DetailFields';
@@ -15,7 +11,10 @@ import type { ShiftForm } from './form/shiftForm';
 import type { Subject } from './form/shiftFromForm';
 import { JobFields } from './JobFields';
 import { PaySection } from './PaySection';
+import { PlanBanner } from './PlanBanner';
 import { SaveBar } from './SaveBar';
+import { SaveTemplateButton } from './SaveTemplateButton';
+import { ShiftTimeline } from './ShiftTimeline';
 import { TimeFields } from './TimeFields';
 import { useShiftEditor } from './useShiftEditor';
 
@@ -29,8 +28,9 @@ export function ShiftEditor({ initial, subject }: Props) {
   const navigation = useNavigation();
   const editor = useShiftEditor(initial, subject);
   const { form, job, shift, priced, problem, task } = editor;
-  const now = useNow(MINUTE);
   const { saved } = subject;
+  // A template has no date, so an overlap does not bear on it.
+  const canBeTemplate = !problem || problem.code === 'overlap';
 
   const deleteButton = saved && (
     <IconButton
@@ -63,17 +63,9 @@ export function ShiftEditor({ initial, subject }: Props) {
         footer={footer}
       >
         {editor.isPlan && (
-          <Banner
-            tone="info"
-            message={t('planned.banner')}
-            action={
-              saved && shift.start <= now
-                ? {
-                    label: t('planned.markWorked'),
-                    onPress: () => editor.saveAsWorked(saved),
-                  }
-                : undefined
-            }
+          <PlanBanner
+            start={shift.start}
+            onWorked={saved && (() => editor.saveAsWorked(saved))}
           />
         )}
         {job && <JobFields job={job} saved={saved} />}
@@ -89,9 +81,7 @@ export function ShiftEditor({ initial, subject }: Props) {
         <DetailFields />
         {job && <ExtraFields job={job} />}
         {priced && <PaySection priced={priced} />}
-        {(!problem || problem.code === 'overlap') && (
-          <SaveTemplateButton shift={shift} />
-        )}
+        {canBeTemplate && <SaveTemplateButton shift={shift} />}
       </Screen>
     </FormProvider>
   );

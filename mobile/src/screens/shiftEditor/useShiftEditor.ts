@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Shift } from '@shiftworth/records';
+import type { FinishedShift, Shift } from '@shiftworth/records';
 import { useDeleteShift } from '../../hooks/useDeleteShift';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToday } from '../../hooks/useNow';
@@ -33,45 +33,33 @@ export function useShiftEditor(initial: ShiftForm, subject: Subject) {
   const preview = useShiftPreview(form.watch(), subject);
   const leave = useLeaveGuard(form.formState.isDirty);
 
-  const refuse = () => haptics.play('error');
-
+  const { saved } = subject;
   // A day that has not come cannot have been worked.
-  const isPlan = subject.saved
-    ? subject.planned === true
-    : form.watch('date') > today;
-  const replaced = subject.saved ? [subject.saved] : [];
+  const isPlan = saved ? subject.planned === true : form.watch('date') > today;
 
   function submit(
-    write: () => Promise<void>,
-    done: 'editor.saved' | 'planned.saved',
+    doneText: 'editor.saved' | 'planned.saved',
+    write: (shift: FinishedShift) => Promise<void>,
   ) {
-    const onValid = ({ date }: ShiftForm) =>
+    const refuse = () => haptics.play('error');
+    const accept = ({ date }: ShiftForm) =>
       task.run(async () => {
-        await write();
+        await write(preview.shift);
         leave();
-        toast({ tone: 'success', message: t(done, { day: format.day(date) }) });
+        const message = t(doneText, { day: format.day(date) });
+        toast({ tone: 'success', message });
       });
-    return form.handleSubmit(preview.problem ? refuse : onValid, refuse)();
+    return form.handleSubmit(preview.problem ? refuse : accept, refuse)();
   }
 
-  function save() {
-    return isPlan
-      ? submit(
-          () => planShifts(store, [preview.shift], replaced),
-          'planned.saved',
-        )
-      : submit(
-          () => saveShift(store, preview.shift, subject.saved),
-          'editor.saved',
-        );
-  }
-
-  function saveAsWorked(plan: Shift) {
-    return submit(
-      () => confirmPlannedAs(store, plan, preview.shift),
-      'editor.saved',
+  const saveWork = () =>
+    submit('editor.saved', shift => saveShift(store, shift, saved));
+  const savePlan = () =>
+    submit('planned.saved', shift =>
+      planShifts(store, [shift], saved ? [saved] : []),
     );
-  }
+  const saveAsWorked = (plan: Shift) =>
+    submit('editor.saved', shift => confirmPlannedAs(store, plan, shift));
 
   function keepBreaksInside() {
     const values = form.getValues();
@@ -87,10 +75,7 @@ export function useShiftEditor(initial: ShiftForm, subject: Subject) {
       danger: true,
     });
     if (agreed) {
-      await task.run(async () => {
-        await deleteShift(shift);
-        leave();
-      });
+      await task.run(() => deleteShift(shift).then(leave));
     }
   }
 
@@ -99,7 +84,7 @@ export function useShiftEditor(initial: ShiftForm, subject: Subject) {
     form,
     task,
     isPlan,
-    save,
+    save: isPlan ? savePlan : saveWork,
     saveAsWorked,
     keepBreaksInside,
     remove,

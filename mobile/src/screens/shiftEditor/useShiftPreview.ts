@@ -1,5 +1,9 @@
 import { priceShifts } from '@shiftworth/pay';
-import { findShiftProblem, type ShiftProblem } from '@shiftworth/records';
+import {
+  findShiftProblem,
+  jobOf,
+  type ShiftProblem,
+} from '@shiftworth/records';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
 import { useSlot } from '../../hooks/useSlot';
@@ -16,7 +20,7 @@ export type WordedProblem = ShiftProblem & { text: string };
 export function useShiftPreview(values: ShiftForm, subject: Subject) {
   const now = useServices().clock.now();
   const failureText = useFailureText();
-  const job = useSlot(jobsSlot).find(({ id }) => id === values.jobId);
+  const job = jobOf(useSlot(jobsSlot), values.jobId);
   const openShift = useSlot(openShiftSlot);
   const { data: stored, error } = useShiftsToPrice(daysInReach(values.date));
 

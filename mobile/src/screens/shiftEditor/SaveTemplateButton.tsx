@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import type { FinishedShift } from '@shiftworth/records';
 import { templateFromShift } from '@shiftworth/reports';
-import { useRecordStore } from '../providers/StoreProvider';
-import { saveTemplates } from '../store/rota/rotaActions';
-import { Button, useToast } from '../ui';
-import { NameDialog } from './NameDialog';
+import { useRecordStore } from '../../providers/StoreProvider';
+import { saveTemplates } from '../../store/rota/rotaActions';
+import { Button, useToast } from '../../ui';
+import { NameDialog } from '../../components/NameDialog';
 
 export function SaveTemplateButton({ shift }: { shift: FinishedShift }) {
   const { t } = useTranslation();

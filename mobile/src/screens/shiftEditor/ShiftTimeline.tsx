@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { datesIn, instantAt, localDateOf } from '@shiftworth/pay';
 import type { Instant, Shift } from '@shiftworth/records';
 import { radius, space } from '@shiftworth/theme';
-import { useFormat } from '../providers/FormatProvider';
-import { Column, Dot, Row, Text, useColors } from '../ui';
+import { useFormat } from '../../providers/FormatProvider';
+import { Column, Dot, Hint, Row, useColors } from '../../ui';
 
 interface Props {
   shift: Shift & { end: Instant };
@@ -30,18 +30,14 @@ export function ShiftTimeline({ shift, color }: Props) {
     <Column gap="xs" accessible role="img" aria-label={spoken.join(', ')}>
       <Bar shift={shift} color={color} />
       <Row spread wrap>
-        <Text variant="caption" color="muted" tabular>
-          {format.timeAt(start, zone)}
-        </Text>
+        <Hint tabular>{format.timeAt(start, zone)}</Hint>
         <Row gap="md">
           <Key color={color} label={t('editor.timeline.work')} />
           {breaks.length > 0 && (
             <Key color={colors.pause} label={t('editor.timeline.break')} />
           )}
         </Row>
-        <Text variant="caption" color="muted" tabular>
-          {format.timeAt(end, zone)}
-        </Text>
+        <Hint tabular>{format.timeAt(end, zone)}</Hint>
       </Row>
     </Column>
   );
@@ -93,9 +89,7 @@ function Key({ color, label }: { color: string; label: string }) {
   return (
     <Row gap="xs">
       <Dot color={color} />
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
+      <Hint>{label}</Hint>
     </Row>
   );
 }
