@@ -5,19 +5,19 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import { useTranslation } from 'react-i18next';
 import { jobFormSchema } from '@shiftworth/records';
 import { CurrencyField } from '../../components/CurrencyField';
-import { FailureBanner } from '../../components/FailureBanner';
 import { blankJobForm } from '../../components/jobForm/blankJobForm';
 import { JobFormPages } from '../../components/jobForm/JobFormPages';
 import { JobNameField } from '../../components/jobForm/JobNameField';
 import { JobPayFields } from '../../components/jobForm/JobPayFields';
 import { RuleRows } from '../../components/jobForm/RuleRows';
+import { TaskButton } from '../../components/TaskButton';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSettings } from '../../hooks/useSettings';
 import { useTask } from '../../hooks/useTask';
 import { FormatProvider } from '../../providers/FormatProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { finishOnboarding } from '../../store/settingsActions';
-import { Button, Column, Screen, Section, Text } from '../../ui';
+import { Button, Column, Hint, Screen, Section, Text } from '../../ui';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -34,10 +34,7 @@ export function OnboardingScreen() {
   );
 
   const footer = (
-    <>
-      <FailureBanner error={saving.error} />
-      <Button label={t('onboarding.start')} busy={saving.busy} onPress={save} />
-    </>
+    <TaskButton task={saving} label={t('onboarding.start')} onPress={save} />
   );
 
   return (
@@ -49,9 +46,7 @@ export function OnboardingScreen() {
           <JobPayFields />
           <Section title={t('job.rules')}>
             <RuleRows groups={['overtime', 'night']} />
-            <Text variant="caption" color="muted">
-              {t('onboarding.rulesHint')}
-            </Text>
+            <Hint>{t('onboarding.rulesHint')}</Hint>
           </Section>
           <CurrencyField
             value={settings.currency}

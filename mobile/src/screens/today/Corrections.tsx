@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { openBreakOf, type Shift } from '@shiftworth/records';
 import { Chip, ChipStrip, useConfirm } from '../../ui';
@@ -64,18 +64,17 @@ export function Corrections({
           onPress={() => onAskWhen(punch)}
         />
       ))}
-      {!openShift && (
-        <Chip
-          glyph={Plus}
-          label={t('today.addPastShift')}
-          onPress={() => navigation.navigate('ShiftEditor', {})}
-        />
-      )}
-      {openShift && (
+      {openShift ? (
         <Chip
           glyph={Trash}
           label={t('today.discard.action')}
           onPress={confirmDiscard}
+        />
+      ) : (
+        <Chip
+          glyph={Plus}
+          label={t('today.addPastShift')}
+          onPress={() => navigation.navigate('ShiftEditor', {})}
         />
       )}
     </ChipStrip>

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MINUTE, SECOND } from '@shiftworth/pay';
 import { inForce, type Job, type Shift } from '@shiftworth/records';
 import { FailureBanner } from '../../components/FailureBanner';
 import { HeroAmount } from '../../components/HeroAmount';
-import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../providers/FormatProvider';
 import { Card, Loading } from '../../ui';
 import { ClockStatus } from './ClockStatus';
 import { RunningFigures } from './RunningFigures';
 import { TotalTiles } from './TotalTiles';
 import { useEarnings, type Earnings } from './useEarnings';
+import { useLiveNow } from './useLiveNow';
 
 interface Props {
   job: Job;
@@ -22,7 +20,7 @@ interface Props {
 
 /** It keeps its own time, so that the tick redraws these figures and not the whole of Today. */
 export function LiveFigures({ job, openShift, children }: Props) {
-  const now = useNow(useIsFocused() && openShift ? SECOND : MINUTE);
+  const now = useLiveNow(openShift);
   const { earnings, error } = useEarnings(job, openShift, now);
   return (
     <>
@@ -56,9 +54,9 @@ function MainAmount({ job, earnings }: { job: Job; earnings: Earnings }) {
   if (open) {
     return <HeroAmount amount={open.pay} label={t(`today.${kind}.shift`)} />;
   }
-  const label = t(
-    `today.${hasOtherJobs ? 'allJobs' : kind}.${isToday ? 'today' : 'onDay'}`,
-    { day: format.day(date) },
-  );
+  const source = hasOtherJobs ? 'allJobs' : kind;
+  const label = isToday
+    ? t(`today.${source}.today`)
+    : t(`today.${source}.onDay`, { day: format.day(date) });
   return <HeroAmount amount={day.pay} label={label} />;
 }

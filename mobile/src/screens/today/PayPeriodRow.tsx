@@ -1,26 +1,25 @@
 import { StyleSheet } from 'react-native';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import {
+  dateOfShift,
   localDateOf,
-  MINUTE,
   nextPayday,
   payPeriodOf,
-  SECOND,
   totalsOf,
 } from '@shiftworth/pay';
 import type { Job, PaySchedule } from '@shiftworth/records';
 import { space } from '@shiftworth/theme';
 import { AmountRow } from '../../components/AmountRow';
 import { FailureBanner } from '../../components/FailureBanner';
-import { useNow } from '../../hooks/useNow';
 import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { openShiftSlot } from '../../store/slots';
 import { Column, Icon, ListCard, ListRow, Row, Touchable } from '../../ui';
+import { useLiveNow } from './useLiveNow';
 import { useLivePricing } from './useLivePricing';
 
 export function PayPeriodRow({ job }: { job: Job }) {
@@ -90,10 +89,10 @@ function PeriodEarnings({
 function usePeriodTotals(job: Job, schedule: PaySchedule) {
   const { clock } = useServices();
   const openShift = useSlot(openShiftSlot);
-  const now = useNow(useIsFocused() && openShift ? SECOND : MINUTE);
+  const now = useLiveNow(openShift);
   const today = localDateOf(now, clock.zone());
   // A night shift stays in the period it began in.
-  const day = openShift ? localDateOf(openShift.start, openShift.zone) : today;
+  const day = openShift ? dateOfShift(openShift) : today;
   const { priced, error } = useLivePricing(payPeriodOf(schedule, day), {
     job,
     openShift,

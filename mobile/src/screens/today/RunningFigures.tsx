@@ -4,7 +4,7 @@ import { MINUTE, type CurrentRate, type PricedShift } from '@shiftworth/pay';
 import type { Instant } from '@shiftworth/records';
 import { Readings } from '../../components/Readings';
 import { useFormat } from '../../providers/FormatProvider';
-import { Badge, Column, Meter, Row, Text } from '../../ui';
+import { Badge, Column, Hint, Meter, Row } from '../../ui';
 
 interface Props {
   open: PricedShift;
@@ -75,9 +75,9 @@ function OvertimeMeter({
         label={label}
         share={leftMin > 0 ? workedMin / (workedMin + leftMin) : 1}
       />
-      <Text aria-hidden variant="caption" color="muted" centered>
+      <Hint aria-hidden centered>
         {label}
-      </Text>
+      </Hint>
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { localDateOf, priceAsEarned } from '@shiftworth/pay';
+import { dateOfShift, priceAsEarned } from '@shiftworth/pay';
 import type { Shift } from '@shiftworth/records';
 import { FailureBanner } from '../../components/FailureBanner';
 import { HeroAmount } from '../../components/HeroAmount';
@@ -25,7 +25,7 @@ export function ShiftSummarySheet({
   const format = useFormat();
   const { clock } = useServices();
   const jobs = useSlot(jobsSlot);
-  const day = localDateOf(shift.start, shift.zone);
+  const day = dateOfShift(shift);
   const { data: shifts = [], error } = useShiftsToPrice({ from: day, to: day });
   const priced = priceAsEarned(jobs, shifts, clock.now()).find(
     each => each.shift.id === shift.id,

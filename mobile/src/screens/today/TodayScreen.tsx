@@ -42,8 +42,8 @@ function NoJob() {
 
 function TimeClock({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const clock = useTimeClock(job);
-  const { openShift, question, justFinished } = clock;
+  const timeClock = useTimeClock(job);
+  const { openShift, question, justFinished } = timeClock;
   return (
     <Screen
       title={t('today.title')}
@@ -51,8 +51,8 @@ function TimeClock({ job }: { job: Job }) {
         <ToastFreeArea>
           <ClockButtons
             openShift={openShift}
-            onPunch={clock.punch}
-            onCalledIn={clock.setCalledIn}
+            onPunch={timeClock.punch}
+            onCalledIn={timeClock.setCalledIn}
           />
         </ToastFreeArea>
       }
@@ -60,36 +60,39 @@ function TimeClock({ job }: { job: Job }) {
       {openShift && (
         <ForgottenBanner
           openShift={openShift}
-          onFix={() => clock.askWhen('end')}
+          onFix={() => timeClock.askWhen('end')}
         />
       )}
       {!openShift && <JobSwitcher activeJob={job} />}
       <LiveFigures job={job} openShift={openShift}>
         <Corrections
           openShift={openShift}
-          onAskWhen={clock.askWhen}
-          onBreakPaid={clock.setBreakPaid}
-          onDiscard={clock.discard}
+          onAskWhen={timeClock.askWhen}
+          onBreakPaid={timeClock.setBreakPaid}
+          onDiscard={timeClock.discard}
         />
-        {!openShift && <PlanRows plan={clock.plan} />}
+        {!openShift && <PlanRows plan={timeClock.plan} />}
         <ShiftDetailsFields
           job={job}
-          details={clock.details}
-          onChange={clock.changeDetails}
+          details={timeClock.details}
+          onChange={timeClock.changeDetails}
         />
       </LiveFigures>
-      {openShift && <PlanRows plan={clock.plan} />}
+      {openShift && <PlanRows plan={timeClock.plan} />}
       <PayPeriodRow job={job} />
       {question && (
         <EarlierSheet
           {...question}
           openShift={openShift}
-          onAnswer={clock.punchAt}
-          onClose={clock.dropQuestion}
+          onAnswer={timeClock.punchAt}
+          onClose={timeClock.dropQuestion}
         />
       )}
       {justFinished && (
-        <ShiftSummarySheet shift={justFinished} onClose={clock.closeSummary} />
+        <ShiftSummarySheet
+          shift={justFinished}
+          onClose={timeClock.closeSummary}
+        />
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import {
+  dateOfShift,
   isWithin,
-  localDateOf,
   priceAsEarned,
   pricingRange,
 } from '@shiftworth/pay';
@@ -16,7 +16,7 @@ import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
 import { useSlot } from '../../hooks/useSlot';
 import { jobsSlot } from '../../store/slots';
 
-interface Moment {
+interface ClockState {
   job: Job;
   openShift: Shift | null;
   day: LocalDate;
@@ -26,22 +26,21 @@ interface Moment {
 /** A range's shifts as earned so far. A tick reprices only the open shift and its `neighbours`. */
 export function useLivePricing(
   range: DateRange,
-  { job, openShift, day, now }: Moment,
+  { job, openShift, day, now }: ClockState,
 ) {
   const jobs = useSlot(jobsSlot);
   const { data: finished, error } = useShiftsToPrice(range);
 
   const { neighbours, pricedOthers } = useMemo(() => {
     const period = pricingRange([job], { from: day, to: day });
-    const inPeriod = (shift: Shift) =>
-      shift.jobId === job.id &&
-      isWithin(localDateOf(shift.start, shift.zone), period);
+    const isNeighbour = (shift: Shift) =>
+      shift.jobId === job.id && isWithin(dateOfShift(shift), period);
     const shifts = finished ?? [];
     return {
-      neighbours: shifts.filter(inPeriod),
+      neighbours: shifts.filter(isNeighbour),
       // The time does not bear on finished shifts.
       pricedOthers: priceAsEarned(jobs, shifts, 0).filter(
-        ({ shift }) => !inPeriod(shift),
+        ({ shift }) => !isNeighbour(shift),
       ),
     };
   }, [jobs, job, day, finished]);

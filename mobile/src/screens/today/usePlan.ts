@@ -1,13 +1,15 @@
-import { useEffect } from 'react';
 import { addDays, MINUTE } from '@shiftworth/pay';
-import { isAbsence, isDueAt, planOf, type Shift } from '@shiftworth/records';
+import {
+  isAbsence,
+  isDueAt,
+  jobOf,
+  planOf,
+  type Shift,
+} from '@shiftworth/records';
 import { useCurrentJobs } from '../../hooks/useActiveJob';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useNow, useToday } from '../../hooks/useNow';
 import { usePlannedShifts } from '../../hooks/usePlannedShifts';
 import { useSlot } from '../../hooks/useSlot';
-import { useRecordStore } from '../../providers/StoreProvider';
-import { chooseActiveJob } from '../../store/jobActions';
 import { plannedDaysSlot } from '../../store/planned/plannedSlots';
 
 /** Enough planned days to see past a stretch of leave. */
@@ -31,9 +33,9 @@ export function usePlan(openShift: Shift | null) {
     to: addDays(lastDay, 1),
   });
 
-  const current = openShift ? planOf(openShift, data) : undefined;
+  const beingWorked = openShift ? planOf(openShift, data) : undefined;
   const others = data.filter(
-    plan => plan !== current && jobs.some(({ id }) => id === plan.jobId),
+    plan => plan !== beingWorked && jobOf(jobs, plan.jobId),
   );
   const isOver = ({ end }: Shift) => end !== null && end <= now;
   return {
@@ -43,15 +45,4 @@ export function usePlan(openShift: Shift | null) {
     next: others.find(plan => !isOver(plan) && !isAbsence(plan.type)),
     unconfirmed: others.filter(isOver),
   };
-}
-
-/** Switches Today to a planned shift's job as it falls due. The user can still switch back. */
-export function useJobOfDuePlan(due: Shift | undefined): void {
-  const store = useRecordStore();
-  const attempt = useAttempt();
-  useEffect(() => {
-    if (due) {
-      attempt(() => chooseActiveJob(store, due.jobId));
-    }
-  }, [due, store, attempt]);
 }

@@ -16,7 +16,8 @@ import {
 } from '../../store/clockActions';
 import { ShiftRefusal } from '../../store/ShiftRefusal';
 import { openShiftSlot } from '../../store/slots';
-import { useJobOfDuePlan, usePlan } from './usePlan';
+import { useJobOfDuePlan } from './useJobOfDuePlan';
+import { usePlan } from './usePlan';
 import { useShiftDetails } from './useShiftDetails';
 
 /** A moment that the time clock records. */
@@ -26,6 +27,11 @@ export type Punch = 'start' | 'breakStart' | 'breakEnd' | 'end';
 export interface TimeQuestion {
   punch: Punch;
   reason?: ShiftRefusal;
+}
+
+/** A refusal that another time would mend. */
+function isAboutTimes(error: unknown): error is ShiftRefusal {
+  return error instanceof ShiftRefusal && error.problem.code !== 'noteTooLong';
 }
 
 /** The state and the actions of Today. */
@@ -70,11 +76,7 @@ export function useTimeClock(job: Job) {
     try {
       await punchAt(punch);
     } catch (error) {
-      const needsRealEnd =
-        punch === 'end' &&
-        error instanceof ShiftRefusal &&
-        error.problem.code !== 'noteTooLong';
-      if (!needsRealEnd) {
+      if (punch !== 'end' || !isAboutTimes(error)) {
         throw error;
       }
       setQuestion({ punch, reason: error });

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
-import { addDays, localDateOf } from '@shiftworth/pay';
+import { addDays, dateOfShift, localDateOf } from '@shiftworth/pay';
 import type { LocalDate, Shift } from '@shiftworth/records';
 import { useSlots } from '../../hooks/useSlot';
 import { shiftSlotsFor } from '../../store/shiftDays';
-
-const firstDayOf = ({ start, zone }: Shift) => localDateOf(start, zone);
 
 /**
  * The day whose earnings Today shows. A night shift belongs to the day it began
@@ -20,7 +18,7 @@ export function useWorkDay(openShift: Shift | null, today: LocalDate) {
   const recent = data?.flat() ?? [];
   const shown =
     openShift ??
-    recent.find(shift => firstDayOf(shift) === today) ??
+    recent.find(shift => dateOfShift(shift) === today) ??
     recent.find(({ end, zone }) => end && localDateOf(end, zone) === today);
-  return { day: shown ? firstDayOf(shown) : today, error };
+  return { day: shown ? dateOfShift(shown) : today, error };
 }
