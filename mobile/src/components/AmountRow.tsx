@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../providers/FormatProvider';
-import { Column, Row, Text } from '../ui';
+import { Column, Hint, Row, Text } from '../ui';
 
 interface Props {
   name: string;
@@ -22,11 +22,7 @@ export function AmountRow({ name, detail, amount, total }: Props) {
     >
       <Column gap="xxs" style={styles.words}>
         <Text variant={variant}>{name}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        )}
+        {detail !== undefined && <Hint>{detail}</Hint>}
       </Column>
       <Text variant={variant} tabular>
         {money}

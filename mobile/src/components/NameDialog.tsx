@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { nameSchema } from '@shiftworth/records';
-import { FailureBanner } from './FailureBanner';
 import { useField } from '../hooks/useField';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { useTask } from '../hooks/useTask';
 import { Button, Dialog, TextField } from '../ui';
+import { TaskButton } from './TaskButton';
 
 function formSchema(takenNames: string[]) {
   const isFree = (name: string) =>
@@ -58,8 +58,7 @@ function NameForm({
         returnKeyType="done"
         onSubmitEditing={() => save()}
       />
-      <FailureBanner error={task.error} />
-      <Button label={t('ui.save')} busy={task.busy} onPress={save} />
+      <TaskButton task={task} label={t('ui.save')} onPress={save} />
       <Button label={t('ui.cancel')} look="soft" onPress={onClose} />
     </>
   );

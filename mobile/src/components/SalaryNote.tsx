@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { PricedShift } from '@shiftworth/pay';
-import { Text } from '../ui';
+import { Hint } from '../ui';
 
 /** Says why a period's first shift shows a whole salary. Draws nothing for other pay. */
 export function SalaryNote({ shifts }: { shifts: PricedShift[] }) {
@@ -8,11 +8,5 @@ export function SalaryNote({ shifts }: { shifts: PricedShift[] }) {
   const hasSalary = shifts.some(({ lines }) =>
     lines.some(({ kind }) => kind === 'salary'),
   );
-  return (
-    hasSalary && (
-      <Text variant="caption" color="muted">
-        {t('pay.salaryShared')}
-      </Text>
-    )
-  );
+  return hasSalary && <Hint>{t('pay.salaryShared')}</Hint>;
 }

@@ -3,7 +3,16 @@ import type { Totals } from '@shiftworth/pay';
 import { useFormat } from '../providers/FormatProvider';
 import { Readings } from './Readings';
 
-type Hours = Pick<Totals, keyof Totals & `${string}Min`>;
+type Hours = Pick<
+  Totals,
+  | 'workedMin'
+  | 'breakMin'
+  | 'paidBreakMin'
+  | 'otMin'
+  | 'nightMin'
+  | 'leaveMin'
+  | 'sickMin'
+>;
 
 /** Time worked, and each other kind of time where there is any. */
 export function ShiftHours({ hours }: { hours: Hours }) {

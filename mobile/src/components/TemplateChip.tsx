@@ -1,4 +1,4 @@
-import type { Template } from '@shiftworth/records';
+import { jobOf, type Template } from '@shiftworth/records';
 import { useSlot } from '../hooks/useSlot';
 import { jobsSlot } from '../store/slots';
 import { Chip, Dot } from '../ui';
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function TemplateChip({ template, selected, onPress }: Props) {
-  const job = useSlot(jobsSlot).find(({ id }) => id === template.jobId);
+  const job = jobOf(useSlot(jobsSlot), template.jobId);
   return (
     <Chip
       label={template.name}

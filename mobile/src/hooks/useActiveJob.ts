@@ -1,4 +1,4 @@
-import type { Job } from '@shiftworth/records';
+import { jobOf, type Job } from '@shiftworth/records';
 import { activeJobIdSlot, jobsSlot, openShiftSlot } from '../store/slots';
 import { useSlot } from './useSlot';
 
@@ -12,5 +12,5 @@ export function useActiveJob(): Job | undefined {
   const jobs = useCurrentJobs();
   const chosenId = useSlot(activeJobIdSlot);
   const activeId = useSlot(openShiftSlot)?.jobId ?? chosenId;
-  return jobs.find(({ id }) => id === activeId) ?? jobs[0];
+  return jobOf(jobs, activeId) ?? jobs[0];
 }

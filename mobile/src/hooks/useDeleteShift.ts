@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { localDateOf } from '@shiftworth/pay';
+import { dateOfShift } from '@shiftworth/pay';
 import type { Shift } from '@shiftworth/records';
 import { useFormat } from '../providers/FormatProvider';
 import { useRecordStore } from '../providers/StoreProvider';
@@ -9,7 +9,7 @@ import { deleteShift, saveShift } from '../store/shiftActions';
 import { useToast } from '../ui';
 import { useAttempt } from './useAttempt';
 
-/** Deletes a shift and offers Undo. Rejects if the delete could not be saved. */
+/** Deletes a worked or `planned` shift and offers Undo. Rejects if the delete could not be saved. */
 export function useDeleteShift(
   planned = false,
 ): (shift: Shift) => Promise<void> {
@@ -28,7 +28,7 @@ export function useDeleteShift(
       toast({
         tone: 'info',
         message: t('shift.deleted', {
-          day: format.day(localDateOf(shift.start, shift.zone)),
+          day: format.day(dateOfShift(shift)),
         }),
         action: {
           label: t('ui.undo'),

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@shiftworth/api';
-import { localDateOf } from '@shiftworth/pay';
+import { dateOfShift } from '@shiftworth/pay';
 import { LIMITS } from '@shiftworth/records';
 import { Failure } from '../i18n/Failure';
 import { useFormat } from '../providers/FormatProvider';
@@ -16,9 +16,8 @@ export function useFailureText(): (error: unknown) => string {
   return useCallback(
     error => {
       if (error instanceof ShiftRefusal && error.problem.code === 'overlap') {
-        const { start, zone } = error.problem.other;
         return t('validation.overlap', {
-          date: format.date(localDateOf(start, zone)),
+          date: format.date(dateOfShift(error.problem.other)),
         });
       }
       if (error instanceof Failure) {

@@ -9,11 +9,9 @@ export function useMomentText(): (instant: Instant) => string {
   const { t } = useTranslation();
   const { clock } = useServices();
   const format = useFormat();
-  return instant => {
-    const date = localDateOf(instant, clock.zone());
-    return t('backup.moment', {
-      date: format.range({ from: date, to: date }),
+  return instant =>
+    t('backup.moment', {
+      date: format.dayAndYear(localDateOf(instant, clock.zone())),
       time: format.timeAt(instant, clock.zone()),
     });
-  };
 }

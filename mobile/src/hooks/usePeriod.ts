@@ -12,7 +12,10 @@ import { useSettings } from './useSettings';
 
 export type Period = ReturnType<typeof usePeriod>;
 
-/** A calendar period, or a schedule's pay period, to step through. It follows today until it is moved. */
+/**
+ * A calendar period, or a schedule's pay period, to step through. It follows
+ * today until it is moved. While `fixedUnit` is given, it overrides the user's choice.
+ */
 export function usePeriod(
   firstUnit: PeriodUnit,
   schedule?: PaySchedule,
@@ -23,6 +26,7 @@ export function usePeriod(
   const [pickedUnit, setUnit] = useState<Grouping>(firstUnit);
   const chosenUnit = fixedUnit ?? pickedUnit;
   const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  // Without a schedule, a pay period falls back to the first unit.
   const calendarUnit = chosenUnit === 'payPeriod' ? firstUnit : chosenUnit;
   const unit = schedule ? chosenUnit : calendarUnit;
   const around = (date: LocalDate) =>

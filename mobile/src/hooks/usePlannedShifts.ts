@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { addDays, isWithin, localDateOf } from '@shiftworth/pay';
+import { addDays, dateOfShift, isWithin } from '@shiftworth/pay';
 import type { DateRange, Shift } from '@shiftworth/records';
 import { plannedDaySlot, plannedDaysSlot } from '../store/planned/plannedSlots';
 import { useSlot, useSlots, type Loadable } from './useSlot';
@@ -17,9 +17,7 @@ export function usePlannedShifts({ from, to }: DateRange): Loadable<Shift[]> {
     () =>
       days
         ?.flat()
-        .filter(({ start, zone }) =>
-          isWithin(localDateOf(start, zone), { from, to }),
-        )
+        .filter(shift => isWithin(dateOfShift(shift), { from, to }))
         .sort((a, b) => a.start - b.start),
     [days, from, to],
   );

@@ -1,8 +1,9 @@
+import { sumOf } from '@shiftworth/pay';
 import { shiftIndexSlot } from '../store/slots';
 import { useSlot } from './useSlot';
 
 /** How many finished shifts this phone holds. */
 export function useShiftCount(): number {
   const { countByJob } = useSlot(shiftIndexSlot);
-  return Object.values(countByJob).reduce((sum, count) => sum + count, 0);
+  return sumOf(Object.values(countByJob), count => count);
 }

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Shift } from '@shiftworth/records';
+import { jobOf, type Shift } from '@shiftworth/records';
 import { jobsSlot } from '../store/slots';
 import { useSlot } from './useSlot';
 
@@ -10,10 +10,7 @@ export function useShiftTitle(): (shift: Shift) => string {
   const jobs = useSlot(jobsSlot);
   return useCallback(
     ({ jobId, type }) =>
-      [
-        jobs.find(({ id }) => id === jobId)?.name,
-        type !== 'normal' && t(`shift.types.${type}`),
-      ]
+      [jobOf(jobs, jobId)?.name, type !== 'normal' && t(`shift.types.${type}`)]
         .filter(Boolean)
         .join(' · '),
     [jobs, t],

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { space } from '@shiftworth/theme';
 import { Card } from './Card';
+import { Hint } from './Hint';
 import { Text } from './Text';
 
 interface Props {
@@ -21,18 +22,10 @@ export function FigureTile({ label, figure, detail }: Props) {
       <Text variant="overline" color="muted">
         {label}
       </Text>
-      <Text
-        variant={figure.length > LONG_FIGURE ? 'strong' : 'figure'}
-
-        tabular
-      >
+      <Text variant={figure.length > LONG_FIGURE ? 'strong' : 'figure'} tabular>
         {figure}
       </Text>
-      {detail !== undefined && (
-        <Text variant="caption" color="muted">
-          {detail}
-        </Text>
-      )}
+      {detail !== undefined && <Hint>{detail}</Hint>}
     </Card>
   );
 }

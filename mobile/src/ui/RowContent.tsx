@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@shiftworth/theme';
+import { Hint } from './Hint';
 import { Icon, type Glyph } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -44,11 +45,7 @@ export function RowContent({
         <Text variant="strong" color={danger ? 'danger' : 'text'}>
           {title}
         </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted">
-            {detail}
-          </Text>
-        )}
+        {detail !== undefined && <Hint>{detail}</Hint>}
       </Column>
       {trailing}
     </Row>

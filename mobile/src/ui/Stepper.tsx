@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { Action } from './Banner';
+import { Hint } from './Hint';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -28,11 +29,7 @@ export function Stepper({ title, caption, previous, next, children }: Props) {
         <Text role="heading" aria-live="polite" variant="heading">
           {title}
         </Text>
-        {caption !== undefined && (
-          <Text variant="caption" color="muted">
-            {caption}
-          </Text>
-        )}
+        {caption !== undefined && <Hint>{caption}</Hint>}
       </Column>
       <Row gap="xxs" style={styles.controls}>
         {children}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { sumOf } from '@shiftworth/pay';
 import type { LocalDate } from '@shiftworth/records';
 import { radius, space } from '@shiftworth/theme';
 import { useFormat } from '../../providers/FormatProvider';
@@ -22,8 +23,9 @@ interface Props {
 export function DayCell({ onPress, ...day }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const textOf = useEntryText();
   const shifts = day.entries
-    .map(useEntryText())
+    .map(textOf)
     .map(({ title, detail }) => `${title}, ${detail}`);
   const spoken = [
     format.fullDay(day.date),
@@ -52,12 +54,13 @@ function Face({ date, isToday, hasClash, entries }: Omit<Props, 'onPress'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
-  const names = entries.map(useEntryText()).map(({ name }) => name);
+  const textOf = useEntryText();
+  const names = entries.map(entry => textOf(entry).name);
   const name =
     names.length > 1
       ? t('history.calendar.several', { count: names.length })
       : names[0];
-  const minutes = entries.reduce((sum, entry) => sum + entry.minutes, 0);
+  const minutes = sumOf(entries, entry => entry.minutes);
   const hours = format.number(Math.round((minutes / 60) * 10) / 10);
   const plan = entries.find(({ isPlanned }) => isPlanned);
   const hasWork = entries.some(({ isPlanned }) => !isPlanned);

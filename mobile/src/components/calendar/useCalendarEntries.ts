@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import { priceShifts, type PricedShift } from '@shiftworth/pay';
-import type { Job, Shift, Template } from '@shiftworth/records';
+import {
+  jobOf,
+  type Job,
+  type Shift,
+  type Template,
+} from '@shiftworth/records';
 import { matchesTemplate } from '@shiftworth/reports';
 import { useSlot } from '../../hooks/useSlot';
 import { useServices } from '../../providers/ServicesProvider';
@@ -37,7 +42,7 @@ export function useCalendarEntries(
     date,
     isPlanned,
     minutes: workedMin + leaveMin + sickMin,
-    job: jobs.find(({ id }) => id === shift.jobId),
+    job: jobOf(jobs, shift.jobId),
     templateName: templates.find(template => matchesTemplate(shift, template))
       ?.name,
   });

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { localDateOf } from '@shiftworth/pay';
+import { dateOfShift } from '@shiftworth/pay';
 import type { Shift } from '@shiftworth/records';
 import type { DeviceLocale } from '../../services/locale';
 import { dateFormats } from './dates';
@@ -22,7 +22,7 @@ export function createFormat(
     ...dates,
     /** Mon 16 Mar, 09:00 – 17:00 */
     dayAndTimes: (shift: Shift) =>
-      `${dates.day(localDateOf(shift.start, shift.zone))}, ${dates.shiftTimes(shift)}`,
+      `${dates.day(dateOfShift(shift))}, ${dates.shiftTimes(shift)}`,
     ...durationFormats(t),
     ...payFormats(numbers, t),
   };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, touch } from '@shiftworth/theme';
+import { Hint } from '../Hint';
 import { Column } from '../layout';
 import { Text } from '../Text';
 import { useColors } from '../useColors';
@@ -26,11 +27,7 @@ export function Field({
       </Text>
       {children}
       {error !== undefined && <ErrorText text={error} />}
-      {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="muted">
-          {hint}
-        </Text>
-      )}
+      {error === undefined && hint !== undefined && <Hint>{hint}</Hint>}
     </Column>
   );
 }

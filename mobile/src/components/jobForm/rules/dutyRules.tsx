@@ -1,7 +1,7 @@
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../providers/FormatProvider';
-import { NumberField, Text } from '../../../ui';
+import { Hint, NumberField } from '../../../ui';
 import { useJobField } from '../useJobField';
 import { summaryOf, type RuleGroup } from './ruleGroup';
 
@@ -43,9 +43,7 @@ function DutyFields() {
         {...optionalAmount}
         label={t('job.duty.shift24')}
       />
-      <Text variant="caption" color="muted">
-        {t('job.duty.explanation')}
-      </Text>
+      <Hint>{t('job.duty.explanation')}</Hint>
     </>
   );
 }

@@ -5,10 +5,10 @@ import { DEFAULT_PAY_RULES } from '@shiftworth/records';
 import {
   Card,
   DateTimeField,
+  Hint,
   NumberField,
   SideBySide,
   SwitchRow,
-  Text,
 } from '../../../ui';
 import { useJobField } from '../useJobField';
 import type { RuleGroup } from './ruleGroup';
@@ -65,9 +65,7 @@ function NightFields() {
         <DateTimeField {...start} mode="time" label={t('job.night.start')} />
         <DateTimeField {...end} mode="time" label={t('job.night.end')} />
       </SideBySide>
-      <Text variant="caption" color="muted">
-        {t('job.night.explanation')}
-      </Text>
+      <Hint>{t('job.night.explanation')}</Hint>
     </>
   );
 }

@@ -6,18 +6,14 @@ import { payRulesSchema, WEEKDAYS, type JobForm } from '@shiftworth/records';
 import { Chip, Row, Section, SegmentsField, Text } from '../../../ui';
 import { useJobField } from '../useJobField';
 import { HolidayDates } from './premiums/HolidayDates';
-import { PremiumCard } from './premiums/PremiumCard';
+import { EVENING, PremiumCard } from './premiums/PremiumCard';
 import { summaryOf, type RuleGroup } from './ruleGroup';
 
 // None has an amount, which only the worker's contract can give.
 const QUICK_STARTS = {
   weekend: { days: [0, 6], onHolidays: false, window: null },
   holiday: { days: [], onHolidays: true, window: null },
-  evening: {
-    days: WEEKDAYS,
-    onHolidays: false,
-    window: { from: '18:00', to: '22:00' },
-  },
+  evening: { days: WEEKDAYS, onHolidays: false, window: EVENING },
   other: { days: [], onHolidays: false, window: null },
 };
 

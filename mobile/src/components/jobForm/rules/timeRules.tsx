@@ -14,6 +14,7 @@ import { useJobField } from '../useJobField';
 import { summaryOf, type RuleGroup } from './ruleGroup';
 
 const NO_ROUNDING = 0;
+const USUAL_AUTO_BREAK = { lengthMin: 30, afterMin: 6 * 60 };
 
 export const timeRules: RuleGroup = {
   titleKey: 'job.time.title',
@@ -49,9 +50,7 @@ function TimeFields() {
           title={t('job.time.autoBreak')}
           detail={t('job.time.autoBreakHint')}
           value={autoBreak.value !== null}
-          onChange={on =>
-            autoBreak.onChange(on ? { lengthMin: 30, afterMin: 6 * 60 } : null)
-          }
+          onChange={on => autoBreak.onChange(on ? USUAL_AUTO_BREAK : null)}
         />
         {autoBreak.value !== null && <AutoBreakFields />}
       </Card>

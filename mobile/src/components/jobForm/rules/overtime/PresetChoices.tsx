@@ -11,7 +11,7 @@ import {
 } from '@shiftworth/records';
 import { useToday } from '../../../../hooks/useNow';
 import { useServices } from '../../../../providers/ServicesProvider';
-import { Button, ChoiceRow, ListCard, Section, Text } from '../../../../ui';
+import { Button, ChoiceRow, Hint, ListCard, Section } from '../../../../ui';
 
 type PresetName = keyof typeof OVERTIME_PRESETS;
 
@@ -66,9 +66,7 @@ export function PresetChoices() {
           />
         )}
       </ListCard>
-      <Text variant="caption" color="muted">
-        {t('job.overtime.presetsHint')}
-      </Text>
+      <Hint>{t('job.overtime.presetsHint')}</Hint>
     </Section>
   );
 }

@@ -7,13 +7,16 @@ import { useFormat } from '../../../../providers/FormatProvider';
 import {
   Card,
   DateTimeField,
+  Hint,
   NumberField,
   Section,
   SelectField,
   SwitchRow,
-  Text,
 } from '../../../../ui';
 import { useJobField } from '../../useJobField';
+
+const DAYS_IN_WEEK = 7;
+const DAYS_IN_FORTNIGHT = 14;
 
 export function ThresholdFields() {
   const { t } = useTranslation();
@@ -57,9 +60,7 @@ export function ThresholdFields() {
           />
         )}
         {daily.value !== null && weekly.value !== null && (
-          <Text variant="caption" color="muted">
-            {t('job.overtime.explanation')}
-          </Text>
+          <Hint>{t('job.overtime.explanation')}</Hint>
         )}
         <WeekFields />
       </Card>
@@ -79,13 +80,11 @@ function WeekFields() {
 
   // The threshold follows, or 40 h a week would silently become 40 h a fortnight.
   function switchPeriod(on: boolean) {
-    const next = on ? { days: 14, start } : null;
-    const daysBefore = getValues('overtimePeriod')?.days || 7;
-    period.onChange(next);
+    const daysBefore = getValues('overtimePeriod')?.days || DAYS_IN_WEEK;
+    const days = on ? DAYS_IN_FORTNIGHT : DAYS_IN_WEEK;
+    period.onChange(on ? { days, start } : null);
     if (weekly.value !== null) {
-      weekly.onChange(
-        Math.round((weekly.value * (next?.days ?? 7)) / daysBefore),
-      );
+      weekly.onChange(Math.round((weekly.value * days) / daysBefore));
     }
   }
 

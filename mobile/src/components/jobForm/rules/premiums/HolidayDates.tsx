@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { JobForm, LocalDate } from '@shiftworth/records';

@@ -17,6 +17,8 @@ import {
 } from '../../../../ui';
 import { useJobField } from '../../useJobField';
 
+export const EVENING = { from: '18:00', to: '22:00' };
+
 export function PremiumCard({
   index,
   onRemove,
@@ -52,9 +54,7 @@ export function PremiumCard({
       <SwitchRow
         title={t('job.premiums.window')}
         value={hours.value !== null}
-        onChange={on =>
-          hours.onChange(on ? { from: '18:00', to: '22:00' } : null)
-        }
+        onChange={on => hours.onChange(on ? EVENING : null)}
       />
       {hours.value && <WindowFields index={index} />}
       <Button
