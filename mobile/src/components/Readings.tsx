@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text } from '../ui';
 
-export interface Reading {
+interface Reading {
   label: string;
   figure: string;
 }

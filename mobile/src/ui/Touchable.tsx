@@ -9,10 +9,7 @@ import { opacity, touch } from '@shiftworth/theme';
 import { useServices } from '../providers/ServicesProvider';
 import type { Feel } from '../services/haptics';
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'onPress'
-> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
   feel?: Feel;
   style?: StyleProp<ViewStyle>;
@@ -24,7 +21,7 @@ export function Touchable({
   feel = 'select',
   style,
   ...props
-}: TouchableProps) {
+}: Props) {
   const { haptics } = useServices();
   return (
     <Pressable

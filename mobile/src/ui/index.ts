@@ -41,4 +41,3 @@ export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { useBottomInset } from './useBottomInset';
 export { useColors } from './useColors';
-export { useLargeText } from './useLargeText';
