@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, type Page } from '@playwright/test';
-import { setTime, tap } from './steps';
+import { openTab, pick, setTime, tap } from './steps';
 
 test.use({ actionTimeout: 30_000 });
-
-const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name }).click();
 
 async function enterLogin(page: Page, email: string) {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
@@ -14,9 +11,7 @@ async function enterLogin(page: Page, email: string) {
 
 async function addShift(page: Page, date: string) {
   await tap(page, 'Add shift');
-  await tap(page, 'Date');
-  await page.locator('dialog input').fill(date);
-  await page.locator('dialog').getByText('Done').click();
+  await pick(page, 'Date', date);
   await page.getByRole('textbox', { name: 'Note' }).fill('Stock take');
   await tap(page, 'Save');
 }

@@ -1,14 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
-import { setUpJob, tap } from './steps';
+import { openTab, pick, setUpJob, tap } from './steps';
 
 const shiftRow = (page: Page) =>
   page.getByRole('button', { name: /10 Mar, 09:00/ });
-
-async function pick(page: Page, field: string, value: string) {
-  await tap(page, field);
-  await page.locator('dialog input').fill(value);
-  await page.locator('dialog').getByText('Done').click();
-}
 
 async function swipeLeft(page: Page, distance: number) {
   await shiftRow(page).hover();
@@ -24,7 +18,7 @@ async function swipeLeft(page: Page, distance: number) {
 
 test.beforeEach(async ({ page }) => {
   await setUpJob(page);
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await tap(page, 'Add shift');
   await pick(page, 'Date', '2026-03-10');
   await pick(page, 'Start', '09:00');
@@ -50,7 +44,9 @@ test('a filter hides a shift until it is cleared', async ({ page }) => {
   await expect(shiftRow(page)).toBeVisible();
 });
 
-test('a swipe deletes a shift and Undo brings it back', async ({ page }) => {
+test('check 12: a swipe deletes a shift and Undo brings it back', async ({
+  page,
+}) => {
   await swipeLeft(page, 220);
   await expect(page.getByText('No shifts yet')).toBeVisible();
   await tap(page, 'Undo');

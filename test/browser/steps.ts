@@ -4,6 +4,17 @@ export function tap(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Opens a date or time field and chooses `2026-03-16` or `22:00`. */
+export async function pick(page: Page, field: string, value: string) {
+  await tap(page, field);
+  await page.locator('dialog input').fill(value);
+  await page.locator('dialog').getByText('Done').click();
+}
+
 /** Stops the app's clock at a time on Monday 16 March 2026. Timers keep running. */
 export function setTime(page: Page, time: string) {
   return page.clock.setFixedTime(`2026-03-16T${time}Z`);

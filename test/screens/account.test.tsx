@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fill, settle, tap } from '../support';
-import { launchWith, LOGIN, phoneWith, signIn } from './journeys';
+import { expectLabel, expectText } from './expectations';
+import { launchWith, LOGIN, phoneWith, setOnline, signIn } from './journeys';
 
 /** A second phone, signed out, whose server already knows `LOGIN`. */
 async function openSignIn({ premiumAccount = false, ...options } = {}) {
@@ -12,8 +13,7 @@ async function openSignIn({ premiumAccount = false, ...options } = {}) {
   return phone;
 }
 
-const expectSignedIn = () =>
-  expect(screen.getByText('Signed in')).toBeOnTheScreen();
+const expectSignedIn = () => expectText('Signed in');
 
 test('a new account is created', async () => {
   await openSignIn();
@@ -21,7 +21,7 @@ test('a new account is created', async () => {
   await fill('E-mail', ' Kim@Example.com ');
   await fill('Password', 'long-enough');
   await tap('Create account');
-  expect(screen.getByText('kim@example.com')).toBeOnTheScreen();
+  expectText('kim@example.com');
 });
 
 test('a short new password is refused beside its field', async () => {
@@ -45,7 +45,7 @@ test('a wrong password is refused', async () => {
 
 test('offline, signing in needs internet', async () => {
   const phone = await openSignIn();
-  await act(async () => phone.services.network.setOnline(false));
+  await setOnline(phone, false);
   await signIn();
   expect(screen.getByRole('alert')).toHaveTextContent('Needs internet');
 });
@@ -53,7 +53,7 @@ test('offline, signing in needs internet', async () => {
 test('the session survives a relaunch with no network', async () => {
   const phone = await openSignIn();
   await signIn();
-  await act(async () => phone.services.network.setOnline(false));
+  await setOnline(phone, false);
   await phone.relaunch();
   await tap('Settings');
   expectSignedIn();
@@ -74,9 +74,7 @@ test('a wrong code is refused', async () => {
   await tap('E-mail me a code');
   await fill('Code', '000000');
   await tap('Sign in');
-  expect(
-    screen.getByText(/That code is wrong or has expired/),
-  ).toBeOnTheScreen();
+  expectText(/That code is wrong or has expired/);
 });
 
 test('a forgotten password gets a reset link', async () => {
@@ -89,7 +87,7 @@ test('a forgotten password gets a reset link', async () => {
 test('signing in on a new phone brings premium back', async () => {
   await openSignIn({ premiumAccount: true });
   await signIn();
-  expect(screen.getByText('Premium until Wed, 15 Apr 2026')).toBeOnTheScreen();
+  expectText('Premium until Wed, 15 Apr 2026');
 });
 
 test('a purchase made before signing in reaches the account', async () => {
@@ -106,7 +104,7 @@ test('a session that ends by itself prompts a new sign-in', async () => {
   await act(phone.services.cloud.auth.signOut);
   await settle();
   await tap('Sign in');
-  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  expectLabel('Password');
 });
 
 test('signing out keeps the records', async () => {
@@ -165,12 +163,10 @@ describe('deleting the account', () => {
     const phone = await startDeleting();
     await fill('Password', LOGIN.password);
     await tap('Sign in');
-    await act(async () => phone.services.network.setOnline(false));
+    await setOnline(phone, false);
     await tap('Delete account');
-    await act(async () => phone.services.network.setOnline(true));
+    await setOnline(phone, true);
     await signInAndConfirm();
-    expect(
-      screen.getByText('Your account and cloud data are deleted'),
-    ).toBeOnTheScreen();
+    expectText('Your account and cloud data are deleted');
   });
 });

@@ -3,10 +3,10 @@ import { ApiError } from '@shiftworth/api';
 import { HOUR, MINUTE } from '@shiftworth/pay';
 import { sampleShifts } from '../../dev/sampleShifts';
 import { aJob, daysOf } from '../builders';
-import { createPhone, fill, settle, tap } from '../support';
-import { launchWith, LOGIN, signIn } from './journeys';
+import { createPhone, fill, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
+import { launchWith, LOGIN, setOnline, signIn } from './journeys';
 
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const subscriber = (shifts = daysOf([8, 8, 8])) =>
   launchWith({ premium: true, signedIn: true, shifts });
 
@@ -14,11 +14,6 @@ function shiftCountsInCloud({ server }) {
   const { userId } = server.users.get(LOGIN.email);
   const { backups } = server.accounts.get(userId).backupList({});
   return backups.map(({ shiftCount }) => shiftCount);
-}
-
-async function setOnline(phone, isOnline) {
-  await act(async () => phone.services.network.setOnline(isOnline));
-  await settle();
 }
 
 async function backUpNow() {
@@ -82,7 +77,7 @@ test('check 10: offline, a shift is logged and Back up now shows "Needs internet
   await fill('Note', 'Covered for Sam');
   await tap('Save');
   expectText(/Covered for Sam/);
-  expect(screen.getByLabelText('Total pay, £150.00')).toBeOnTheScreen();
+  expectLabel('Total pay, £150.00');
   await backUpNow();
   expectText('Needs internet');
 });
@@ -157,13 +152,13 @@ test('a restore over a running shift says so, and is undone offline after a rela
   await tap('Replace my records');
   await setOnline(phone, false);
   await phone.relaunch();
-  expect(screen.getByLabelText('Clock in')).toBeOnTheScreen();
+  expectLabel('Clock in');
   await backUpNow();
   await tap('Restore');
   await tap('Undo last restore');
   await tap('Replace my records');
   await phone.relaunch();
-  expect(screen.getByLabelText('Clock out')).toBeOnTheScreen();
+  expectLabel('Clock out');
 });
 
 test('a restore that fails after its screen is left says why', async () => {

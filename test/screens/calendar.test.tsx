@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { aShift } from '../builders';
 import { tap } from '../support';
+import { expectLabel } from './expectations';
 import { filterBy, openHistory } from './historySteps';
-
-const expectDay = name => expect(screen.getByLabelText(name)).toBeOnTheScreen();
 
 async function openCalendar(options = {}) {
   const phone = await openHistory({ shifts: [aShift()], ...options });
@@ -15,8 +14,8 @@ test('the calendar is remembered, and speaks each day in full', async () => {
   const phone = await openCalendar();
   await phone.relaunch();
   await tap('History');
-  expectDay('Monday 2 March. Worked 09:00 – 17:00, Warehouse, 8 h');
-  expectDay('Monday 16 March. Today. No shifts');
+  expectLabel('Monday 2 March. Worked 09:00 – 17:00, Warehouse, 8 h');
+  expectLabel('Monday 16 March. Today. No shifts');
 });
 
 test('the week starts on the user’s first day', async () => {
@@ -27,10 +26,10 @@ test('the week starts on the user’s first day', async () => {
   expect(first).toHaveTextContent('Sun');
 });
 
-test('filters apply', async () => {
+test('a filter hides shifts from the calendar too', async () => {
   await openCalendar();
   await filterBy('Night');
-  expectDay('Monday 2 March. No shifts');
+  expectLabel('Monday 2 March. No shifts');
 });
 
 test.each([

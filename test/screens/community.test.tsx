@@ -1,11 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ApiError } from '@shiftworth/api';
 import { DAY, HOUR } from '@shiftworth/pay';
 import { accountSlot } from '../../mobile/src/store/account/accountSlot';
 import { createRecordStore } from '../../mobile/src/store/core/recordStore';
 import { daysOf } from '../builders';
 import { settle, tap } from '../support';
-import { launchWith } from './journeys';
+import { expectText } from './expectations';
+import { launchWith, setOnline } from './journeys';
 
 const SWITCH = 'Share and compare';
 const GROUP = { week: '2026-03-09', currency: 'GBP', rateType: 'hourly' };
@@ -43,10 +44,6 @@ async function launch({ peers = 0, ...options } = {}) {
     forgetRequests: () => calls.mockClear(),
     figuresSent: () =>
       calls.mock.calls.filter(([, , request]) => 'hours' in request),
-    async setOnline(online) {
-      await act(async () => phone.services.network.setOnline(online));
-      await settle();
-    },
   };
 }
 
@@ -61,7 +58,7 @@ test('it is off at first, says what it would send, and sends nothing', async () 
   const phone = await launch();
   await openCommunity();
   expect(screen.getByRole('switch', { name: SWITCH })).not.toBeChecked();
-  expect(screen.getByText('Exactly what is sent')).toBeOnTheScreen();
+  expectText('Exactly what is sent');
   expect(phone.figuresSent()).toEqual([]);
 });
 
@@ -87,18 +84,18 @@ test('a week is sent once, and the next when it has ended', async () => {
 
 test('a group of 19 is not enough', async () => {
   await join({ peers: 18 });
-  expect(screen.getByText('Not enough data yet')).toBeOnTheScreen();
+  expectText('Not enough data yet');
 });
 
 test('a group of 20 shows both percentiles', async () => {
   await join({ peers: 19 });
-  expect(screen.getByText(/more hours than 70% of/)).toBeOnTheScreen();
-  expect(screen.getByText(/more an hour than 25% of/)).toBeOnTheScreen();
+  expectText(/more hours than 70% of/);
+  expectText(/more an hour than 25% of/);
 });
 
 test('a week with no shifts says so and is not sent', async () => {
   const phone = await join({ shifts: [] });
-  expect(screen.getByText('No shifts last week')).toBeOnTheScreen();
+  expectText('No shifts last week');
   expect(phone.figuresSent()).toEqual([]);
 });
 
@@ -111,7 +108,7 @@ test('the week waits for a Sunday night shift to end', async () => {
   await phone.wait(4 * HOUR);
   await openCommunity();
   await tap(SWITCH);
-  expect(screen.getByText('Last week is not finished')).toBeOnTheScreen();
+  expectText('Last week is not finished');
   expect(phone.figuresSent()).toEqual([]);
 });
 
@@ -122,10 +119,10 @@ test('a failed upload is retried when back online', async () => {
     .mockRejectedValueOnce(new ApiError('unreachable'));
   await openCommunity();
   await tap(SWITCH);
-  await phone.setOnline(false);
+  await setOnline(phone, false);
   expect(phone.records.size).toBe(0);
-  await phone.setOnline(true);
-  expect(screen.getByText('Last week has been sent.')).toBeOnTheScreen();
+  await setOnline(phone, true);
+  expectText('Last week has been sent.');
 });
 
 test('a failed comparison can be tried again', async () => {
@@ -136,17 +133,17 @@ test('a failed comparison can be tried again', async () => {
   await tap(SWITCH);
   delete phone.before.getPercentiles;
   await tap('Try again');
-  expect(screen.getByText('Weekly hours')).toBeOnTheScreen();
+  expectText('Weekly hours');
 });
 
 test('opting out offline removes the records later, even after a relaunch', async () => {
   const phone = await join();
-  await phone.setOnline(false);
+  await setOnline(phone, false);
   await tap(SWITCH);
-  expect(screen.getByText(/^Sharing has stopped/)).toBeOnTheScreen();
+  expectText(/^Sharing has stopped/);
   await phone.relaunch();
   expect(phone.records.size).toBe(1);
-  await phone.setOnline(true);
+  await setOnline(phone, true);
   expect(phone.records.size).toBe(0);
 });
 
@@ -166,7 +163,7 @@ test('opting out works after Premium has lapsed', async () => {
   await phone.wait(40 * DAY);
   await phone.relaunch();
   await openCommunity();
-  expect(screen.getByText('This is part of Premium.')).toBeOnTheScreen();
+  expectText('This is part of Premium.');
   await tap(SWITCH);
   expect(phone.records.size).toBe(0);
 });
@@ -189,8 +186,8 @@ test('another account on the phone sends nothing', async () => {
 
 test('offline, a free user reads "Needs internet" and cannot opt in', async () => {
   const phone = await launch({ premium: false, signedIn: false });
-  await phone.setOnline(false);
+  await setOnline(phone, false);
   await openCommunity();
-  expect(screen.getByText('Needs internet')).toBeOnTheScreen();
+  expectText('Needs internet');
   expect(screen.getByRole('switch', { name: SWITCH })).toBeDisabled();
 });

@@ -4,6 +4,7 @@ import { DAY } from '@shiftworth/pay';
 import { aJob, aShift, daysOf } from '../builders';
 import { fiveShifts } from '../fiveShifts';
 import { fill, settle, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
 async function openHistory(options = {}) {
@@ -55,8 +56,8 @@ test('check 7: a free user who taps Stats, then Export, gets the paywall and no 
 
 test('check 8: the month as PDF and as Excel lists five rows with History’s totals', async () => {
   const { documents } = await openHistory();
-  expect(screen.getByLabelText('Total pay, £750.00')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Worked, 35 h 30 min')).toBeOnTheScreen();
+  expectLabel('Total pay, £750.00');
+  expectLabel('Worked, 35 h 30 min');
   await tap('Export');
 
   const pdf = await share(documents, 'PDF');
@@ -148,18 +149,18 @@ test('a filter from History is named in the file and can be cleared', async () =
   await tap('Search notes');
   await fill('Words in the note', 'stock');
   await tap('Export');
-  expect(screen.getByLabelText('Total pay, £220.00')).toBeOnTheScreen();
+  expectLabel('Total pay, £220.00');
   expect((await share(documents, 'PDF')).content).toContain('Note has “stock”');
 
   await tap('Remove filter: Note has “stock”');
-  expect(screen.getByLabelText('Total pay, £750.00')).toBeOnTheScreen();
+  expectLabel('Total pay, £750.00');
 });
 
 test('an empty range says so and writes no file', async () => {
   const { documents } = await openExport();
   await tap('Last month');
 
-  expect(screen.getByText('No shifts to export')).toBeOnTheScreen();
+  expectText('No shifts to export');
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Preview' })).toBeDisabled();
   expect(documents.files.size).toBe(0);
@@ -195,7 +196,7 @@ test.each([
   const { documents } = await openExport();
   documents.faults[fault] = true;
   await tap('Share');
-  expect(screen.getByText(message)).toBeOnTheScreen();
+  expectText(message);
 
   documents.faults[fault] = false;
   await tap('Share');
@@ -209,7 +210,7 @@ test('a cancelled share is no error and keeps the choices', async () => {
   await tap('Share');
 
   expect(screen.queryByRole('alert')).toBeNull();
-  expect(screen.getByLabelText('Total pay, £240.00')).toBeOnTheScreen();
+  expectLabel('Total pay, £240.00');
 });
 
 test('premium that runs out on the screen leads to the paywall', async () => {

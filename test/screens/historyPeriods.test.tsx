@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { aJob, aShift, daysOf } from '../builders';
 import { tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { expectTotal, openHistory, shiftRows, swipeAway } from './historySteps';
 import { launchWith } from './journeys';
 
@@ -8,7 +9,7 @@ const shiftsOn = (...dates) => dates.map(date => aShift({ date }));
 
 test('an empty history offers to add a shift', async () => {
   await openHistory();
-  expect(screen.getByText('No shifts yet')).toBeOnTheScreen();
+  expectText('No shifts yet');
   expect(screen.getByRole('button', { name: 'Add shift' })).toBeOnTheScreen();
 });
 
@@ -19,11 +20,9 @@ test('totals show overtime, its amount and each job', async () => {
   });
   await tap('By job');
   expectTotal('£300.00');
-  expect(screen.getByLabelText('Overtime, 2 h')).toBeOnTheScreen();
-  expect(
-    screen.getByLabelText('Overtime pay included, £60.00'),
-  ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Bar, 8 h, £80.00')).toBeOnTheScreen();
+  expectLabel('Overtime, 2 h');
+  expectLabel('Overtime pay included, £60.00');
+  expectLabel('Bar, 8 h, £80.00');
 });
 
 test('a night shift from 30 April is wholly April’s', async () => {
@@ -31,12 +30,10 @@ test('a night shift from 30 April is wholly April’s', async () => {
     now: '2026-05-04T09:00:00Z',
     shifts: [aShift({ date: '2026-04-30', from: '22:00', to: '06:00' })],
   });
-  expect(screen.getByText('No shifts in this period')).toBeOnTheScreen();
+  expectText('No shifts in this period');
   await tap('Previous month');
   expectTotal('£200.00');
-  expect(
-    screen.getByLabelText(/22:00 – 06:00, ends the next day/),
-  ).toBeOnTheScreen();
+  expectLabel(/22:00 – 06:00, ends the next day/);
 });
 
 test('the week of 31 December 2026 is one week', async () => {
@@ -45,7 +42,7 @@ test('the week of 31 December 2026 is one week', async () => {
     shifts: shiftsOn('2026-12-27', '2026-12-31', '2027-01-02'),
   });
   await tap('Week');
-  expect(screen.getByText('28 Dec 2026 – 3 Jan 2027')).toBeOnTheScreen();
+  expectText('28 Dec 2026 – 3 Jan 2027');
   expectTotal('£320.00');
 });
 
@@ -62,8 +59,8 @@ test.each([
     });
     await tap('Week');
     await tap('Previous week');
-    expect(screen.getByText('Last week')).toBeOnTheScreen();
-    expect(screen.getByText(title)).toBeOnTheScreen();
+    expectText('Last week');
+    expectText(title);
     expectTotal(pay);
   },
 );
@@ -73,7 +70,7 @@ test('a week split across two months keeps its overtime', async () => {
     now: '2026-05-04T09:00:00Z',
     shifts: daysOf([8, 8, 8, 8, 8, 8], { date: '2026-04-27' }),
   });
-  expect(screen.getByLabelText('Overtime, 8 h')).toBeOnTheScreen();
+  expectLabel('Overtime, 8 h');
   expectTotal('£400.00');
 });
 
@@ -84,7 +81,7 @@ test('changing the phone’s zone changes nothing', async () => {
   phone.setZone('America/Los_Angeles');
   await phone.relaunch();
   await tap('History');
-  expect(screen.getByLabelText(/1 Mar, 01:00 – 07:00/)).toBeOnTheScreen();
+  expectLabel(/1 Mar, 01:00 – 07:00/);
   expectTotal('£145.00');
 });
 
@@ -93,17 +90,17 @@ test('a year is grouped by month', async () => {
     shifts: shiftsOn('2026-01-05', '2026-01-20', '2026-03-02'),
   });
   await tap('Year');
-  expect(screen.getByText('January 2026')).toBeOnTheScreen();
-  expect(screen.getByText('16 h · £320.00')).toBeOnTheScreen();
+  expectText('January 2026');
+  expectText('16 h · £320.00');
 });
 
 test('an empty period leads to the latest shifts that remain, and back', async () => {
   await openHistory({ shifts: shiftsOn('2025-10-06', '2026-03-02') });
   await swipeAway(/2 Mar/);
   await tap('Go to latest shifts');
-  expect(screen.getByText('October 2025')).toBeOnTheScreen();
+  expectText('October 2025');
   await tap('Back to today');
-  expect(screen.getByText('March 2026')).toBeOnTheScreen();
+  expectText('March 2026');
 });
 
 test('opening a month reads only the weeks around it', async () => {
@@ -124,7 +121,7 @@ test('a failed read can be tried again', async () => {
   });
   phone.services.storage.failReads = true;
   await tap('Year');
-  expect(screen.getByText('Shifts could not be shown')).toBeOnTheScreen();
+  expectText('Shifts could not be shown');
   phone.services.storage.failReads = false;
   await tap('Try again');
   expect(shiftRows()).toHaveLength(2);

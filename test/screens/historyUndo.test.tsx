@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { aShift, daysOf } from '../builders';
 import { pick, settle, tap } from '../support';
+import { expectText } from './expectations';
 import { expectTotal, openHistory, shiftRows, swipeAway } from './historySteps';
 
 test('check 12: Undo within 5 s restores a shift and its totals', async () => {
   const phone = await openHistory({ shifts: [aShift()] });
   await swipeAway(/2 Mar/);
-  expect(screen.getByText('No shifts yet')).toBeOnTheScreen();
+  expectText('No shifts yet');
   await phone.wait(4500);
   await tap('Undo');
   expect(shiftRows()).toHaveLength(1);
@@ -49,9 +50,7 @@ test('Undo is refused when a new shift has taken the time', async () => {
   await pick('End', '18:00');
   await tap('Save');
   await tap('Undo');
-  expect(
-    screen.getByText(/Overlaps a shift on .*2 Mar 2026/),
-  ).toBeOnTheScreen();
+  expectText(/Overlaps a shift on .*2 Mar 2026/);
   expectTotal('£40.00');
 });
 
@@ -63,5 +62,5 @@ test('only two Undos show at once, and an older one moves up', async () => {
   expect(screen.queryByText('Deleted the shift on Mon 2 Mar')).toBeNull();
   fireEvent.press(screen.getAllByRole('button', { name: 'Undo' })[1]);
   await settle();
-  expect(screen.getByText('Deleted the shift on Mon 2 Mar')).toBeOnTheScreen();
+  expectText('Deleted the shift on Mon 2 Mar');
 });

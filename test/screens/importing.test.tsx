@@ -11,6 +11,7 @@ import {
 import { jobsSlot } from '../../mobile/src/store/slots';
 import { aJob, aShift } from '../builders';
 import { choose, createPhone, fill, settle, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { phoneWith } from './journeys';
 
 const CAFE =
@@ -50,11 +51,11 @@ async function openWith(text, options?) {
 
 test('the preview shows dates, hours and skipped rows, and stores nothing', async () => {
   const phone = await openWith(`${CAFE}\nCafé,2026-03-11,09:00,,15`);
-  expect(screen.getByText('9 Mar – 10 Mar 2026')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Hours, 12 h 30 min')).toBeOnTheScreen();
-  expect(screen.getByText('£15.00 an hour, from the file')).toBeOnTheScreen();
-  expect(screen.getByText('Line 4')).toBeOnTheScreen();
-  expect(screen.getByText('The start or the end is missing')).toBeOnTheScreen();
+  expectText('9 Mar – 10 Mar 2026');
+  expectLabel('Hours, 12 h 30 min');
+  expectText('£15.00 an hour, from the file');
+  expectText('Line 4');
+  expectText('The start or the end is missing');
   expect(await stored(phone)).toEqual({ jobs: ['Warehouse'], shifts: 0 });
 });
 
@@ -63,7 +64,7 @@ test('importing twice adds nothing, even when the shifts went to another job', a
   await choose('Add to', 'Warehouse');
   await tap('Import 2 shifts');
   await chooseFile(phone, CAFE);
-  expect(screen.getByText('Nothing new to add')).toBeOnTheScreen();
+  expectText('Nothing new to add');
   expect(await stored(phone)).toEqual({ jobs: ['Warehouse'], shifts: 2 });
 });
 
@@ -79,33 +80,31 @@ test('from onboarding, a job needs a name and a rate before Today opens', async 
   await tap('Import from another app');
   await chooseFile(phone, BARE);
   await tap('Import 2 shifts');
-  expect(screen.getByText('Enter a name')).toBeOnTheScreen();
-  expect(screen.getByText('Enter a number')).toBeOnTheScreen();
+  expectText('Enter a name');
+  expectText('Enter a number');
   await tap('Currency');
   await fill('Search by name, code or country', 'japan');
   await tap('Yen');
   await fill('Job name', 'Bakery');
   await fill('Pay per hour', '1200');
   await tap('Import 2 shifts');
-  expect(
-    screen.getByText('Not clocked in · JP¥1,200 an hour'),
-  ).toBeOnTheScreen();
+  expectText('Not clocked in · JP¥1,200 an hour');
 });
 
 test('the order of day and month is asked, and can be answered again', async () => {
   await openWith('Date,Start,End\n02/03/2025,09:00,17:00');
   await tap(/^Day first/);
-  expect(screen.getByText('2 Mar 2025')).toBeOnTheScreen();
+  expectText('2 Mar 2025');
   await tap('Back');
   await tap(/^Month first/);
-  expect(screen.getByText('3 Feb 2025')).toBeOnTheScreen();
+  expectText('3 Feb 2025');
 });
 
 test('a missing year is asked for', async () => {
   await openWith('Date,Start,End\n20 Feb,09:00,17:00');
   await choose('Year', '2024');
   await tap('Continue');
-  expect(screen.getByText('20 Feb 2024')).toBeOnTheScreen();
+  expectText('20 Feb 2024');
 });
 
 test('a column can be matched from the preview', async () => {
@@ -113,7 +112,7 @@ test('a column can be matched from the preview', async () => {
   await tap('Match columns');
   await choose('Xyz', 'Breaks');
   await tap('Continue');
-  expect(screen.getByLabelText('Hours, 7 h 30 min')).toBeOnTheScreen();
+  expectLabel('Hours, 7 h 30 min');
 });
 
 test.each([
@@ -134,7 +133,7 @@ test('a failed write stores nothing', async () => {
   const phone = await openWith(CAFE);
   phone.services.storage.failWrites = true;
   await tap('Import 2 shifts');
-  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  expectText(/could not be saved/);
   expect(await stored(phone)).toEqual({ jobs: ['Warehouse'], shifts: 0 });
 });
 
@@ -145,7 +144,7 @@ test('an overlap that arose after the preview refuses the whole import', async (
     aShift({ date: '2026-03-10', from: '12:00' }),
   );
   await tap('Import 2 shifts');
-  expect(screen.getByText(/Overlaps a shift on/)).toBeOnTheScreen();
+  expectText(/Overlaps a shift on/);
   expect((await stored(phone)).shifts).toBe(1);
 });
 
@@ -167,7 +166,7 @@ test('after a relaunch, undo removes only what the import made', async () => {
   await phone.relaunch();
   await goToImport();
   await tap('Undo this import');
-  expect(screen.getByText('Remove 2 imported shifts?')).toBeOnTheScreen();
+  expectText('Remove 2 imported shifts?');
   await tap('Remove');
   expect(await stored(phone)).toEqual({ jobs: ['Warehouse'], shifts: 1 });
 });
@@ -197,7 +196,7 @@ test('undo leaves alone the records that replaced the import', async () => {
     await replaceAllShifts(draft, [aShift({ date: '2026-03-09' })]);
   });
   await tap('Undo this import');
-  expect(screen.getByText(/Nothing from that import/)).toBeOnTheScreen();
+  expectText(/Nothing from that import/);
   expect(await stored(phone)).toEqual({ jobs: ['Warehouse'], shifts: 1 });
 });
 
@@ -205,5 +204,5 @@ test('History is one tap from a finished import', async () => {
   await openWith(BARE);
   await tap('Import 2 shifts');
   await tap('Open History');
-  expect(screen.getByLabelText('Total pay, £250.00')).toBeOnTheScreen();
+  expectLabel('Total pay, £250.00');
 });

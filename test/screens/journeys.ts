@@ -1,9 +1,10 @@
+import { act } from '@testing-library/react-native';
 import type { Job, Shift } from '@shiftworth/records';
 import { storeRecords } from '../../dev/storeRecords';
 import { accountSlot } from '../../mobile/src/store/account/accountSlot';
 import { buyPremium } from '../../mobile/src/store/premiumActions';
 import { aJob } from '../builders';
-import { createPhone, fill, tap } from '../support';
+import { createPhone, fill, settle, tap, type Phone } from '../support';
 
 /** Goes through onboarding: an hourly job at 20. */
 export async function setUpJob(rate = '20') {
@@ -19,6 +20,11 @@ export async function signIn({ email, password } = LOGIN) {
   await fill('E-mail', email);
   await fill('Password', password);
   await tap('Sign in');
+}
+
+export async function setOnline(phone: Phone, isOnline: boolean) {
+  await act(async () => phone.services.network.setOnline(isOnline));
+  await settle();
 }
 
 type Options = Parameters<typeof createPhone>[0] & {

@@ -7,12 +7,11 @@ import {
 import { storePin } from '../../mobile/src/store/lock/storedPin';
 import { openRecordStore } from '../../mobile/src/store/openRecordStore';
 import { fill, settle, tap, type Phone } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith, LOGIN, phoneWith } from './journeys';
 
 const PIN = '2580';
 const today = () => screen.queryByLabelText('Clock in');
-const expectText = (text: string | RegExp) =>
-  expect(screen.getByText(text)).toBeOnTheScreen();
 
 async function enter(pin: string) {
   for (const digit of pin) fireEvent.press(screen.getByLabelText(digit));
@@ -98,7 +97,7 @@ describe('locking', () => {
     await tap('Clock in');
     await phone.wait(3_600_000);
     await tap('Clock out');
-    expect(screen.getByLabelText('Close')).toBeOnTheScreen();
+    expectLabel('Close');
     await leaveFor(phone, 61);
     expect(screen.queryAllByText(/£/)).toEqual([]);
     await enter(PIN);
@@ -278,9 +277,7 @@ describe('a forgotten PIN with a linked account', () => {
   test('is replaced after a fresh sign-in, with the data kept', async () => {
     const phone = await forgetPin();
     await tap('Sign in');
-    await enter('1357');
-    await tap('Continue');
-    await enter('1357');
+    await choosePin('1357');
     await phone.relaunch();
     await enter('1357');
     expectText('Warehouse');

@@ -1,12 +1,9 @@
-import { screen } from '@testing-library/react-native';
 import { aShift } from '../builders';
 import { tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
 const sundayNight = aShift({ date: '2026-03-15', from: '22:00', to: '06:00' });
-
-const expectLabel = label =>
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 
 test('the morning after a night shift, Today shows what it earned', async () => {
   await launchWith({ shifts: [sundayNight] });
@@ -33,5 +30,5 @@ test('waiting on call is not called working', async () => {
   await launchWith();
   await tap('On call');
   await tap('Clock in');
-  expect(screen.getByText('On call since 09:00')).toBeOnTheScreen();
+  expectText('On call since 09:00');
 });

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { HOUR } from '@shiftworth/pay';
 import { aJob, aShift, MONDAY } from '../builders';
 import { tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
 const paySchedule = {
@@ -18,8 +18,6 @@ const records = {
     aShift({ jobId: 'bar', date: '2026-03-03' }),
   ],
 };
-const expectLabel = label =>
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 
 test('Today adds the open shift to the job’s pay period', async () => {
   const phone = await launchWith(records);
@@ -31,7 +29,7 @@ test('Today adds the open shift to the job’s pay period', async () => {
 test('a job with no schedule is invited to set one', async () => {
   await launchWith();
   await tap('When are you paid?');
-  expect(screen.getByText('How often')).toBeOnTheScreen();
+  expectText('How often');
 });
 
 test('History steps through one job’s pay periods', async () => {

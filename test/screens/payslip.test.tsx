@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { aJob, daysOf, MONDAY } from '../builders';
 import { choose, fill, pick, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
 const paySchedule = {
@@ -8,9 +9,6 @@ const paySchedule = {
   start: MONDAY,
   paydayAfterDays: 5,
 };
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
-const expectLabel = label =>
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 
 async function openLastPayslip() {
   await tap(/^This pay period/);

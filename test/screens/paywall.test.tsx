@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { DAY, SECOND } from '@shiftworth/pay';
 import { billingWithoutStore } from '../../mobile/src/services/billing';
-import { settle, tap } from '../support';
-import { launchWith } from './journeys';
+import { tap } from '../support';
+import { expectText } from './expectations';
+import { launchWith, setOnline } from './journeys';
 
 async function openPaywall(prepare = () => {}) {
   const phone = await launchWith();
@@ -66,9 +67,8 @@ test('offline, buying needs internet', async () => {
 
 test('the offerings appear when the connection returns', async () => {
   const phone = await openPaywall(({ network }) => network.setOnline(false));
-  await act(async () => phone.services.network.setOnline(true));
-  await settle();
-  expect(screen.getByText('Yearly')).toBeOnTheScreen();
+  await setOnline(phone, true);
+  expectText('Yearly');
 });
 
 test('without a store, the paywall says that nothing is on sale', async () => {
@@ -92,9 +92,7 @@ test('restoring with nothing bought says so', async () => {
   await launchWith();
   await tap('Settings');
   await tap('Restore purchases');
-  expect(
-    screen.getByText('The store has no purchase to restore'),
-  ).toBeOnTheScreen();
+  expectText('The store has no purchase to restore');
 });
 
 test.each([

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { aShift } from '../builders';
 import { choose, createPhone, fill, pick, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { expectTotal, openHistory } from './historySteps';
 import { signIn } from './journeys';
-
-const expectDay = name => expect(screen.getByLabelText(name)).toBeOnTheScreen();
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 
 async function addRotation(options?) {
   const phone = await openHistory(options);
@@ -37,9 +35,7 @@ test('four taps lay 4 on 4 off over a month: the forecast moves and the totals d
   });
   await tap('List');
   await tap('Stats');
-  expect(
-    screen.getByLabelText('So far in March 2026, £160.00'),
-  ).toBeOnTheScreen();
+  expectLabel('So far in March 2026, £160.00');
   await tap('Today');
 
   await tap('History');
@@ -49,9 +45,7 @@ test('four taps lay 4 on 4 off over a month: the forecast moves and the totals d
 
   expectTotal('£160.00');
   await tap('Stats');
-  expect(
-    screen.getByLabelText('Expected for March 2026, £2,400.00'),
-  ).toBeOnTheScreen();
+  expectLabel('Expected for March 2026, £2,400.00');
 });
 
 test('one Undo takes the whole rotation back', async () => {
@@ -68,8 +62,8 @@ test('the next month continues from the day that the last one started on', async
   await tap('Plan 8 shifts');
   await tap('Next month');
   await tap('Plan 4 on 4 off');
-  expectDay(/^Wednesday 1 April. Planned 07:00 – 19:00/);
-  expectDay('Thursday 2 April. No shifts');
+  expectLabel(/^Wednesday 1 April. Planned 07:00 – 19:00/);
+  expectLabel('Thursday 2 April. No shifts');
 });
 
 test('a clash is listed and skipped', async () => {
@@ -78,7 +72,7 @@ test('a clash is listed and skipped', async () => {
   });
   expectText('Overlaps 22:00 – 08:00 on Sun 15 Mar');
   await tap('Plan 7 shifts');
-  expectDay('Monday 16 March. Today. No shifts');
+  expectLabel('Monday 16 March. Today. No shifts');
 });
 
 test('dates more than two years ahead are refused', async () => {

@@ -1,9 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { aJob, aShift } from '../builders';
 import { fill, pick, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { openHistory } from './historySteps';
-
-const expectDay = name => expect(screen.getByLabelText(name)).toBeOnTheScreen();
 
 async function addStarters(options?) {
   const phone = await openHistory(options);
@@ -22,9 +20,9 @@ async function planFriday(template = 'Early') {
 test('a tap plans the picked template, and another removes it', async () => {
   await addStarters();
   await planFriday();
-  expectDay('Friday 20 March. Planned 06:00 – 14:00, Early, Warehouse, 8 h');
+  expectLabel('Friday 20 March. Planned 06:00 – 14:00, Early, Warehouse, 8 h');
   await tap(/^Friday 20 March/);
-  expectDay('Friday 20 March. No shifts');
+  expectLabel('Friday 20 March. No shifts');
 });
 
 test('a template made from a shift keeps its break', async () => {
@@ -35,7 +33,7 @@ test('a template made from a shift keeps its break', async () => {
   await fill('Template name', 'Office');
   await tap('Save');
   await planFriday('Office');
-  expectDay(
+  expectLabel(
     'Friday 20 March. Planned 09:00 – 17:00, Office, Warehouse, 7 h 30 min',
   );
 });
@@ -47,7 +45,7 @@ test('a template can be renamed and retimed', async () => {
   await pick('Start', '05:00');
   await tap('Save');
   await planFriday('Dawn');
-  expectDay('Friday 20 March. Planned 05:00 – 14:00, Dawn, Warehouse, 9 h');
+  expectLabel('Friday 20 March. Planned 05:00 – 14:00, Dawn, Warehouse, 9 h');
 });
 
 test('a break outside the template is refused until it is moved', async () => {
@@ -56,11 +54,11 @@ test('a break outside the template is refused until it is moved', async () => {
   await tap('Add break');
   await pick('Break 1 start', '15:00');
   await tap('Save');
-  expect(screen.getByText(/inside the shift/)).toBeOnTheScreen();
+  expectText(/inside the shift/);
   await pick('Break 1 start', '10:00');
   await tap('Save');
   await planFriday();
-  expectDay(/^Friday 20 March.*7 h 30 min/);
+  expectLabel(/^Friday 20 March.*7 h 30 min/);
 });
 
 test('deleting a job takes its plans, templates and rotations', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { aJob, daysOf } from '../builders';
 import { fill, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
 async function openSettings(options) {
@@ -15,7 +16,7 @@ test('a new currency is still there after a relaunch', async () => {
   await fill('Search by name, code or country', 'eur');
   await tap('Euro');
   await phone.relaunch();
-  expect(screen.getByLabelText('Earned today, €0.00')).toBeOnTheScreen();
+  expectLabel('Earned today, €0.00');
 });
 
 test('a new first day of the week reprices nothing', async () => {
@@ -27,7 +28,7 @@ test('a new first day of the week reprices nothing', async () => {
   await tap('First day of the week');
   await tap('Sunday');
   await tap('Today');
-  expect(screen.getByLabelText('This week, £240.00, 8 h')).toBeOnTheScreen();
+  expectLabel('This week, £240.00, 8 h');
 });
 
 test('the overtime rules of an only job open directly', async () => {
@@ -35,9 +36,7 @@ test('the overtime rules of an only job open directly', async () => {
   await tap('Overtime rules');
   await fill('Hours a week before overtime', '37,5');
   await tap('Save');
-  expect(
-    screen.getByText('After 8 h a day or 37 h 30 min a week, ×1.5'),
-  ).toBeOnTheScreen();
+  expectText('After 8 h a day or 37 h 30 min a week, ×1.5');
 });
 
 test('with two jobs, overtime rules ask which', async () => {
@@ -55,5 +54,5 @@ test('with two jobs, overtime rules ask which', async () => {
 test('the privacy page names the version', async () => {
   await openSettings();
   await tap('Privacy and version');
-  expect(screen.getByText(/^Shiftworth \d+\.\d+\.\d+$/)).toBeOnTheScreen();
+  expectText(/^Shiftworth \d+\.\d+\.\d+$/);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { daysOf } from '../builders';
 import { fill, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
 async function openSimulator() {
@@ -16,17 +17,15 @@ async function openSimulator() {
 test('starts from the worker’s own figures', async () => {
   await openSimulator();
   expect(screen.getByLabelText('Hours a week')).toHaveDisplayValue('40');
-  expect(
-    screen.getByLabelText('Projected over 4 weeks, £3,520.00'),
-  ).toBeOnTheScreen();
-  expect(screen.getByText('The same as now')).toBeOnTheScreen();
+  expectLabel('Projected over 4 weeks, £3,520.00');
+  expectText('The same as now');
 });
 
 test('compares a rise with now, and saves nothing', async () => {
   const { writes } = (await openSimulator()).services.storage;
   const before = writes.length;
   await fill('Rate per hour', '22,50');
-  expect(screen.getByText('£440.00 more than now')).toBeOnTheScreen();
+  expectText('£440.00 more than now');
   await tap('Back to my figures');
   expect(screen.getByLabelText('Rate per hour')).toHaveDisplayValue('20');
   expect(writes).toHaveLength(before);
@@ -40,6 +39,6 @@ test.each([
 ])('%s refuses %s', async (label, text, error) => {
   await openSimulator();
   await fill(label, text);
-  expect(screen.getByText(error)).toBeOnTheScreen();
+  expectText(error);
   expect(screen.queryByLabelText(/^Projected/)).toBeNull();
 });
