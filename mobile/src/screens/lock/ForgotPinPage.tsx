@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NewPinPage } from '../../components/pin/NewPinPage';
 import { SignInPages } from '../../components/signIn/SignInPages';
 import { useSlot } from '../../hooks/useSlot';
 import { useServices } from '../../providers/ServicesProvider';
@@ -8,7 +9,6 @@ import { confirmLinkedAccount } from '../../store/account/accountActions';
 import { accountSlot } from '../../store/account/accountSlot';
 import { turnLockOn } from '../../store/lock/lockActions';
 import { Button, Text } from '../../ui';
-import { NewPinPage } from '../lockSettings/NewPinPage';
 import { ErasePage } from './ErasePage';
 
 /** A fresh sign-in to the linked account allows a new PIN. Without one, the only way in is to erase. */

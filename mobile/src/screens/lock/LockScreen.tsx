@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../components/FailureBanner';
+import { CurrentPin } from '../../components/pin/CurrentPin';
 import { Button, Screen } from '../../ui';
 import { useAndroidBack } from '../../ui/useAndroidBack';
-import { CurrentPin } from './CurrentPin';
 import { ForgotPinPage } from './ForgotPinPage';
 import { useBiometricUnlock } from './useBiometricUnlock';
 

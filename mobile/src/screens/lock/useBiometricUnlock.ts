@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { AppStateStatus } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../hooks/useAppState';
+import { useBiometricMethod } from '../../hooks/useBiometricMethod';
 import { useSlot } from '../../hooks/useSlot';
 import { useTask } from '../../hooks/useTask';
 import { useServices } from '../../providers/ServicesProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { tryBiometrics } from '../../store/lock/lockActions';
 import { lockSlot } from '../../store/lock/lockSlot';
-import { useBiometricMethod } from './useBiometricMethod';
 
 /** Prompts once each time the user comes to the lock, and gives the keypad a key to ask again. */
 export function useBiometricUnlock(onUnlock: () => void) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useBiometricMethod } from '../../hooks/useBiometricMethod';
 import { useSlot } from '../../hooks/useSlot';
 import { useServices } from '../../providers/ServicesProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
@@ -9,7 +10,6 @@ import {
 } from '../../store/lock/lockActions';
 import { lockSlot } from '../../store/lock/lockSlot';
 import { SwitchRow } from '../../ui';
-import { useBiometricMethod } from '../lock/useBiometricMethod';
 
 export function BiometricsRow() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CurrentPin } from '../../components/pin/CurrentPin';
+import { NewPinPage } from '../../components/pin/NewPinPage';
 import { useServices } from '../../providers/ServicesProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { turnLockOff, turnLockOn } from '../../store/lock/lockActions';
 import { storePin } from '../../store/lock/storedPin';
 import { Screen, useToast } from '../../ui';
 import { useAndroidBack } from '../../ui/useAndroidBack';
-import { CurrentPin } from '../lock/CurrentPin';
-import { NewPinPage } from './NewPinPage';
 
 export type PinGoal = 'turnOn' | 'change' | 'turnOff';
 

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import Fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
-import { useAppState } from '../../hooks/useAppState';
-import { useServices } from '../../providers/ServicesProvider';
-import type { BiometricKind } from '../../services/biometrics';
+import { useServices } from '../providers/ServicesProvider';
+import type { BiometricKind } from '../services/biometrics';
+import { useAppState } from './useAppState';
 
 /** What this phone offers. It is asked again after a trip to the phone's settings. */
 export function useBiometricMethod() {

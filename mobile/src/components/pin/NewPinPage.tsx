@@ -5,7 +5,7 @@ import { useTask } from '../../hooks/useTask';
 import { Failure } from '../../i18n/Failure';
 import { PIN_LENGTH } from '../../store/lock/storedPin';
 import { Button, Screen } from '../../ui';
-import { PinPad } from '../lock/PinPad';
+import { PinPad } from './PinPad';
 
 interface Props {
   title: string;
