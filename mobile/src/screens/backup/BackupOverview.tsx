@@ -2,11 +2,11 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { BackupProgress } from '../../components/BackupProgress';
 import { FailureBanner } from '../../components/FailureBanner';
+import { useBackupHeadline } from '../../hooks/useBackupHeadline';
 import { useBackupStatus } from '../../hooks/useBackupStatus';
 import { useCloudObstacle } from '../../hooks/useCloud';
 import { useRestoreError } from '../../providers/RestoreErrorProvider';
-import { Banner, Notice, Text } from '../../ui';
-import { useBackupHeadline } from './useBackupHeadline';
+import { Banner, Hint, Notice } from '../../ui';
 
 export function BackupOverview() {
   const { t } = useTranslation();
@@ -32,9 +32,7 @@ export function BackupOverview() {
       {!obstacle && (
         <FailureBanner error={restoreError ?? error ?? fileError} />
       )}
-      <Text variant="caption" color="muted">
-        {t('backup.about')}
-      </Text>
+      <Hint>{t('backup.about')}</Hint>
     </>
   );
 }

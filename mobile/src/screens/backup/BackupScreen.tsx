@@ -6,7 +6,7 @@ import { useBackupRunner, useBackupStatus } from '../../hooks/useBackupStatus';
 import { useCloudObstacle, useCloudSession } from '../../hooks/useCloud';
 import { useSlot } from '../../hooks/useSlot';
 import { accountSlot } from '../../store/account/accountSlot';
-import { Button, ListCard, ListRow, Screen, Text } from '../../ui';
+import { Button, Hint, ListCard, ListRow, Screen } from '../../ui';
 import { BackupOverview } from './BackupOverview';
 import { ConflictChoice } from './ConflictChoice';
 import { OtherAccountChoice } from './OtherAccountChoice';
@@ -36,9 +36,9 @@ export function BackupScreen() {
     <>
       {obstacle && <CloudObstacleBanner obstacle={obstacle} />}
       {obstacle === 'offline' && session && isRequested && (
-        <Text role="alert" variant="caption" color="muted" centered>
+        <Hint role="alert" centered>
           {t('backup.waiting')}
-        </Text>
+        </Hint>
       )}
       {!mustChoose && (
         <Button

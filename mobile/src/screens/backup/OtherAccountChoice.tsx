@@ -3,7 +3,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useRecordStore } from '../../providers/StoreProvider';
 import type { Account } from '../../store/account/accountSlot';
 import { agreeToAccount } from '../../store/backup/consentActions';
-import { Button, Text } from '../../ui';
+import { Button, Hint, Text } from '../../ui';
 
 interface Props {
   account: Account;
@@ -21,9 +21,7 @@ export function OtherAccountChoice({ account, onAgreed }: Props) {
         {t('backup.otherAccount.title')}
       </Text>
       <Text>{t('backup.otherAccount.message', { email: account.email })}</Text>
-      <Text variant="caption" color="muted">
-        {t('backup.otherAccount.files')}
-      </Text>
+      <Hint>{t('backup.otherAccount.files')}</Hint>
       <Button
         label={t('backup.otherAccount.agree')}
         onPress={() => attempt(agree)}

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow, Section, Text } from '../../ui';
+import { Hint, ListCard, ListRow, Section } from '../../ui';
 
 const SENT = [
   { name: 'hours', glyph: Clock },
@@ -27,12 +27,8 @@ export function Disclosure() {
           />
         ))}
       </ListCard>
-      <Text variant="caption" color="muted">
-        {t('community.disclosure.never')}
-      </Text>
-      <Text variant="caption" color="muted">
-        {t('community.disclosure.removal')}
-      </Text>
+      <Hint>{t('community.disclosure.never')}</Hint>
+      <Hint>{t('community.disclosure.removal')}</Hint>
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { radius, space } from '@shiftworth/theme';
-import { Column, Icon, Row, Text, useColors } from '../../ui';
+import { Column, Hint, Icon, Row, useColors } from '../../ui';
 
 const MARKER_SIZE = 32;
 const LABELS = ['lowest', 'middle', 'highest'] as const;
@@ -24,9 +24,7 @@ export function PercentileScale({ percentile }: { percentile: number }) {
       </Row>
       <Row spread>
         {LABELS.map(label => (
-          <Text key={label} variant="caption" color="muted">
-            {t(`community.scale.${label}`)}
-          </Text>
+          <Hint key={label}>{t(`community.scale.${label}`)}</Hint>
         ))}
       </Row>
     </Column>

@@ -6,7 +6,7 @@ import { SMALLEST_COHORT, type Api } from '@shiftworth/api';
 import type { DateRange } from '@shiftworth/records';
 import { Loaded } from '../../components/Loaded';
 import { useFormat } from '../../providers/FormatProvider';
-import { Card, Column, Notice, Section, Text } from '../../ui';
+import { Card, Column, Hint, Notice, Section } from '../../ui';
 import { PercentileCard } from './PercentileCard';
 import { useComparison, type Comparison } from './useComparison';
 
@@ -54,12 +54,12 @@ function Outcome({ comparison }: { comparison: Comparison }) {
         figure={format.money(figures.hourlyPay)}
         percentile={percentiles.hourlyPay}
       />
-      <Text variant="caption" color="muted">
+      <Hint>
         {t(`community.group.${figures.rateType}`, {
           members: format.number(percentiles.members),
           currency: figures.currency,
         })}
-      </Text>
+      </Hint>
     </Column>
   );
 }

@@ -4,18 +4,16 @@ import Table from 'lucide-react-native/icons/table';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../components/FailureBanner';
-import { useSlots } from '../../hooks/useSlot';
+import { useLoadedSlot } from '../../hooks/useLoadedSlot';
 import { lastImportSlot } from '../../store/import/importSlots';
 import { Button, ListCard, ListRow, Section, Text } from '../../ui';
 import { ImportPage } from './ImportPage';
 import { LastImportCard } from './LastImportCard';
 import type { ImportFlow } from './useImportFlow';
 
-const LAST_IMPORT = [lastImportSlot];
-
 export function StartPage({ flow }: { flow: ImportFlow }) {
   const { t } = useTranslation();
-  const { data: [last] = [], error } = useSlots(LAST_IMPORT);
+  const { data: last, error } = useLoadedSlot(lastImportSlot);
   return (
     <ImportPage
       flow={flow}

@@ -1,26 +1,26 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { addDays } from '@shiftworth/pay';
-import type { Job, LocalDate } from '@shiftworth/records';
+import { jobOf, type Job, type LocalDate } from '@shiftworth/records';
 import { payslipOn } from '@shiftworth/reports';
 import { FailureBanner } from '../../components/FailureBanner';
+import { NoSchedule } from '../../components/payslip/NoSchedule';
+import { usePayslipSources } from '../../components/payslip/usePayslipSources';
 import { useSlot } from '../../hooks/useSlot';
 import type { AppRoutes } from '../../navigation/routes';
 import { jobsSlot } from '../../store/slots';
 import { Banner, Loading, Screen } from '../../ui';
 import { CheckSection } from './CheckSection';
 import { LinesSection } from './LinesSection';
-import { NoSchedule } from './NoSchedule';
 import { SummaryCard } from './SummaryCard';
 import { TakeHomeSection } from './TakeHomeSection';
-import { usePayslipSources } from './usePayslipSources';
 
 export function PayslipScreen({
   navigation,
   route: { params },
 }: NativeStackScreenProps<AppRoutes, 'Payslip'>) {
   const { t } = useTranslation();
-  const job = useSlot(jobsSlot).find(({ id }) => id === params.jobId);
+  const job = jobOf(useSlot(jobsSlot), params.jobId);
   return (
     <Screen title={t('payslip.title')} onBack={navigation.goBack}>
       {job && <Contents job={job} date={params.date} />}

@@ -5,7 +5,7 @@ import { HeroAmount } from '../../components/HeroAmount';
 import { Readings } from '../../components/Readings';
 import { useToday } from '../../hooks/useNow';
 import { useFormat } from '../../providers/FormatProvider';
-import { Card, Column, Text } from '../../ui';
+import { Card, Column, Hint, Text } from '../../ui';
 
 export function SummaryCard({ job, payslip }: { job: Job; payslip: Payslip }) {
   const { t } = useTranslation();
@@ -26,13 +26,11 @@ export function SummaryCard({ job, payslip }: { job: Job; payslip: Payslip }) {
         <Text role="heading" variant="heading" centered>
           {format.range(period)}
         </Text>
-        <Text variant="caption" color="muted" centered>
-          {job.name}
-        </Text>
+        <Hint centered>{job.name}</Hint>
         {payday !== null && (
-          <Text variant="caption" color="muted" centered>
+          <Hint centered>
             {t('payslip.payday', { date: format.day(payday) })}
-          </Text>
+          </Hint>
         )}
       </Column>
       <HeroAmount

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { takeHome } from '@shiftworth/pay';
 import type { Job } from '@shiftworth/records';
 import { AmountRow } from '../../components/AmountRow';
-import { Button, Card, ListCard, ListRow, Section, Text } from '../../ui';
+import { Button, Card, Hint, ListCard, ListRow, Section } from '../../ui';
 
 export function TakeHomeSection({ job, gross }: { job: Job; gross: number }) {
   const { t } = useTranslation();
@@ -36,9 +36,7 @@ export function TakeHomeSection({ job, gross }: { job: Job; gross: number }) {
             />
           ))}
           <AmountRow total name={t('payslip.takeHome.net')} amount={net} />
-          <Text variant="caption" color="muted">
-            {t('payslip.takeHome.caveat')}
-          </Text>
+          <Hint>{t('payslip.takeHome.caveat')}</Hint>
           <Button
             look="soft"
             label={t('payslip.takeHome.change')}

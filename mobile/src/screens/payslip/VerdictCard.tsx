@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Verdict } from '@shiftworth/reports';
 import { radius, space } from '@shiftworth/theme';
+import { VERDICT_TONES } from '../../components/payslip/verdictTones';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useFormat } from '../../providers/FormatProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
@@ -18,7 +19,6 @@ import {
 } from '../../ui';
 import { TONES } from '../../ui/tones';
 import { explainVerdict } from './explainVerdict';
-import { VERDICT_TONES } from './verdictTones';
 
 interface Props {
   verdict: Verdict;

@@ -8,11 +8,11 @@ import { payslipsOf, totalOwed } from '@shiftworth/reports';
 import { gutter, space } from '@shiftworth/theme';
 import { FailureBanner } from '../../components/FailureBanner';
 import { HeroAmount } from '../../components/HeroAmount';
+import { NoSchedule } from '../../components/payslip/NoSchedule';
+import { usePayslipSources } from '../../components/payslip/usePayslipSources';
 import { useToday } from '../../hooks/useNow';
 import { ALL_TIME } from '../../hooks/usePricedShifts';
 import { Card, Loading, useBottomInset } from '../../ui';
-import { NoSchedule } from '../payslip/NoSchedule';
-import { usePayslipSources } from '../payslip/usePayslipSources';
 import { PayslipRow } from './PayslipRow';
 
 export function PayslipList({ job }: { job: Job }) {

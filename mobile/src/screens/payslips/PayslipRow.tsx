@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Payslip } from '@shiftworth/reports';
+import { VERDICT_TONES } from '../../components/payslip/verdictTones';
 import { useFormat } from '../../providers/FormatProvider';
-import { Badge, Card, Column, Row, Text, Touchable } from '../../ui';
+import { Badge, Card, Column, Hint, Row, Text, Touchable } from '../../ui';
 import type { Tone } from '../../ui/tones';
-import { VERDICT_TONES } from '../payslip/verdictTones';
 
 interface Props {
   payslip: Payslip;
@@ -34,9 +34,7 @@ export function PayslipRow({ payslip, isOver, onPress }: Props) {
             </Text>
           </Row>
           <Row spread wrap>
-            <Text variant="caption" color="muted">
-              {detail}
-            </Text>
+            <Hint>{detail}</Hint>
             <Badge {...badge} />
           </Row>
         </Column>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { jobOf } from '@shiftworth/records';
 import { gutter, space } from '@shiftworth/theme';
 import { JobChips } from '../../components/JobChips';
 import { useActiveJob } from '../../hooks/useActiveJob';
@@ -18,8 +19,7 @@ export function PayslipsScreen({
   // An archived job can still owe money.
   const jobs = useSlot(jobsSlot);
   const activeJob = useActiveJob();
-  const job =
-    jobs.find(({ id }) => id === route.params.jobId) ?? activeJob ?? jobs[0];
+  const job = jobOf(jobs, route.params.jobId) ?? activeJob ?? jobs[0];
   return (
     <Screen
       title={t('payslip.listTitle')}

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useBackupRunner } from '../../hooks/useBackupStatus';
+import { useLoadedSlot } from '../../hooks/useLoadedSlot';
 import { useMomentText } from '../../hooks/useMomentText';
-import { useSlots } from '../../hooks/useSlot';
 import { undoSlot } from '../../store/backup/undoSlots';
 import { ListCard, ListRow, Section, useToast } from '../../ui';
 import { useConfirmReplacing } from './useConfirmReplacing';
-
-const UNDO = [undoSlot];
 
 /** Needs no connection, account or premium. */
 export function UndoSection() {
@@ -19,20 +17,16 @@ export function UndoSection() {
   const momentText = useMomentText();
   const attempt = useAttempt();
   const toast = useToast();
-  const { data, error } = useSlots(UNDO);
-  if (!data?.[0]) {
+  const { data, error } = useLoadedSlot(undoSlot);
+  if (!data) {
     return <FailureBanner error={error} />;
   }
-  const { replacedAt, replacedBy, shiftCount } = data[0];
+  const { replacedAt, replacedBy, shiftCount } = data;
   const moment = momentText(replacedAt);
 
   async function undo() {
-    if (
-      await confirmReplacing(
-        t('backup.undo.confirmTitle', { moment }),
-        shiftCount,
-      )
-    ) {
+    const title = t('backup.undo.confirmTitle', { moment });
+    if (await confirmReplacing(title, shiftCount)) {
       await runner.undo();
       toast({ tone: 'success', message: t('backup.undo.done') });
     }

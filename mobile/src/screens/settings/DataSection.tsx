@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { useIsPremium, useOpenPremium } from '../../hooks/usePremium';
 import { Badge, ListCard, ListRow, Section } from '../../ui';
-import { BackupRow } from '../backup/BackupRow';
+import { BackupRow } from './BackupRow';
 
 export function DataSection() {
   const { t } = useTranslation();

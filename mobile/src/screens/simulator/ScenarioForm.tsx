@@ -5,7 +5,7 @@ import { LIMITS } from '@shiftworth/records';
 import type { UsualWeek } from '@shiftworth/reports';
 import { useField } from '../../hooks/useField';
 import { useFormat } from '../../providers/FormatProvider';
-import { Button, NumberField, SideBySide, Text } from '../../ui';
+import { Button, Hint, NumberField, SideBySide } from '../../ui';
 import { ProjectionCard } from './ProjectionCard';
 import { scenarioFrom, scenarioSchema, type Scenario } from './scenario';
 
@@ -43,16 +43,16 @@ export function ScenarioForm({ usual }: { usual: UsualWeek }) {
           unit={t('simulator.percentUnit')}
         />
       </SideBySide>
-      <Text variant="caption" color="muted">
+      <Hint>
         {usual.isFromHistory
           ? t('simulator.fromHistory')
           : t('simulator.fromRate', { hours: present.hours })}
-      </Text>
-      <Text variant="caption" color="muted">
+      </Hint>
+      <Hint>
         {t('simulator.terms', {
           multiplier: format.number(usual.otMultiplier),
         })}
-      </Text>
+      </Hint>
       {formState.isDirty && (
         <Button
           look="soft"

@@ -1,10 +1,10 @@
-import { useReducer } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { recentRange, usualWeekOf } from '@shiftworth/reports';
 import { Loaded } from '../../components/Loaded';
 import { useActiveJob, useCurrentJobs } from '../../hooks/useActiveJob';
 import { useToday } from '../../hooks/useNow';
+import { useRetry } from '../../hooks/useRetry';
 import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
 import { Notice, Screen } from '../../ui';
 import { ScenarioForm } from './ScenarioForm';
@@ -12,7 +12,7 @@ import { ScenarioForm } from './ScenarioForm';
 export function SimulatorScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [tries, retry] = useReducer(count => count + 1, 0);
+  const [tries, retry] = useRetry();
   return (
     <Screen title={t('simulator.title')} onBack={navigation.goBack}>
       <Simulator key={tries} onRetry={retry} />

@@ -8,10 +8,10 @@ import { jobsSlot } from '../../../store/slots';
 import {
   Card,
   Dot,
+  Hint,
   ListRow,
   NumberField,
   SelectField,
-  Text,
   TextField,
 } from '../../../ui';
 import { formKeyOf, type NewJobsForm } from './newJobsForm';
@@ -77,13 +77,13 @@ function NewJobFields({ entry, control }: FieldsProps) {
         autoCapitalize="words"
       />
       {entry.hasRate ? (
-        <Text variant="caption" color="muted">
+        <Hint>
           {t('importing.jobs.fileRate', {
             count: amounts.length,
             lowest: format.rate(Math.min(...amounts)),
             highest: format.rate(Math.max(...amounts)),
           })}
-        </Text>
+        </Hint>
       ) : (
         <NumberField
           {...rate}

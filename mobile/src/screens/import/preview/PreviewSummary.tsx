@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import type { Preview } from '@shiftworth/import';
-import { localDateOf } from '@shiftworth/pay';
+import { dateOfShift } from '@shiftworth/pay';
 import { useFormat } from '../../../providers/FormatProvider';
 import type { Reading } from '../../../store/import/readImport';
 import { FigureTile, ListCard, ListRow, Notice, SideBySide } from '../../../ui';
@@ -33,8 +33,8 @@ export function PreviewSummary({ reading }: { reading: Reading<Preview> }) {
         <ListRow
           glyph={FileText}
           title={format.range({
-            from: localDateOf(first.start, first.zone),
-            to: localDateOf(last.start, last.zone),
+            from: dateOfShift(first),
+            to: dateOfShift(last),
           })}
           detail={t('importing.preview.file', {
             name: reading.file.name,

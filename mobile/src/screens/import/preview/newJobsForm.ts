@@ -7,13 +7,12 @@ export type NewJobsForm = Record<string, { name: string; rate: number }>;
 
 /** In character codes, since a dot or a bracket in a name would be read as a path. */
 export function formKeyOf({ fileName }: PreviewJob): string {
-  return ['job', ...Array.from(fileName, letter => letter.codePointAt(0))].join(
-    '_',
-  );
+  const codes = Array.from(fileName, letter => letter.codePointAt(0));
+  return ['job', ...codes].join('_');
 }
 
 export function blankNewJobsForm(jobs: PreviewJob[]): NewJobsForm {
-  return forEachJob(jobs, ({ fileName, isNew, job }) => ({
+  return byFormKey(jobs, ({ fileName, isNew, job }) => ({
     name: isNew && fileName ? job.name : fileName,
     rate: NaN,
   }));
@@ -24,7 +23,7 @@ export function newJobsSchema(
   jobs: PreviewJob[],
 ): z.ZodType<NewJobsForm, NewJobsForm> {
   return z.object(
-    forEachJob(jobs, entry =>
+    byFormKey(jobs, entry =>
       z.object({
         name: entry.isNew ? nameSchema : z.string(),
         rate: entry.isNew && !entry.hasRate ? amountSchema : z.custom<number>(),
@@ -54,7 +53,7 @@ function paying(job: Job, amount: number): Job {
   };
 }
 
-function forEachJob<T>(jobs: PreviewJob[], valueOf: (entry: PreviewJob) => T) {
+function byFormKey<T>(jobs: PreviewJob[], valueOf: (entry: PreviewJob) => T) {
   return Object.fromEntries(
     jobs.map(entry => [formKeyOf(entry), valueOf(entry)]),
   );

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
+import { useBackupHeadline } from '../../hooks/useBackupHeadline';
 import { useIsPremium } from '../../hooks/usePremium';
 import { Badge, ListRow } from '../../ui';
-import { useBackupHeadline } from './useBackupHeadline';
 
 /** The way in from Settings. */
 export function BackupRow() {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useBackupStatus } from '../../hooks/useBackupStatus';
-import { useCloudObstacle } from '../../hooks/useCloud';
-import { useMomentText } from '../../hooks/useMomentText';
-import { useRestoreError } from '../../providers/RestoreErrorProvider';
+import { useRestoreError } from '../providers/RestoreErrorProvider';
+import { useBackupStatus } from './useBackupStatus';
+import { useCloudObstacle } from './useCloud';
+import { useMomentText } from './useMomentText';
 
 const TONE_OF = {
   choose: 'warning',
