@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { aShift, daysOf } from '../builders';
 import { fill, pick, tap } from '../support';
+import { expectText } from './expectations';
 import { expectTotal, filterBy, openHistory, shiftRows } from './historySteps';
 
 const shifts = [
@@ -30,7 +31,7 @@ test('check 11: a saved view lists only night shifts after a relaunch', async ()
 test('a view needs a name', async () => {
   await openHistory({ shifts });
   await saveNightsAs('  ');
-  expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+  expectText('Enter a name');
 });
 
 test('a view can be renamed and deleted', async () => {
@@ -42,7 +43,7 @@ test('a view can be renamed and deleted', async () => {
   await tap('Save');
   await tap('Delete Lates');
   await tap('Delete');
-  expect(screen.getByText('No saved views')).toBeOnTheScreen();
+  expectText('No saved views');
 });
 
 test('a filter never changes pay', async () => {
@@ -55,6 +56,15 @@ test('a filter never changes pay', async () => {
   await tap('Search notes');
   await fill('Words in the note', 'extra');
   expectTotal('£240.00');
+});
+
+test('a search lists its matches above their totals', async () => {
+  await openHistory({ shifts: [aShift({ note: 'Extra' })] });
+  await tap('Search notes');
+  await fill('Words in the note', 'extra');
+  const [first, second] = screen.getAllByLabelText(/£160.00/);
+  expect(first).toHaveAccessibleName(/Extra$/);
+  expect(second).toHaveAccessibleName('Total pay, £160.00');
 });
 
 test('a date range replaces the period', async () => {
@@ -75,14 +85,14 @@ test('a search that finds nothing here can look through all time', async () => {
   await tap('Search notes');
   await fill('Words in the note', 'CAFE');
   await tap('Search all time');
-  expect(screen.getByText('June 2025')).toBeOnTheScreen();
+  expectText('June 2025');
   expect(shiftRows()).toHaveLength(1);
 });
 
 test('a filter that matches nothing offers to clear', async () => {
   await openHistory({ shifts });
   await filterBy('On call');
-  expect(screen.getByText('No shifts match')).toBeOnTheScreen();
+  expectText('No shifts match');
   await tap('Clear filters');
   expect(shiftRows()).toHaveLength(2);
 });

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { JobFilterChips } from '../../components/filters/JobFilterChips';
 import { useSlot } from '../../hooks/useSlot';
 import { jobsSlot } from '../../store/slots';
-import { Chip, Dot, Field, Row } from '../../ui';
+import { Chip, Field, Row } from '../../ui';
 import type { Selection } from './useSelection';
 
 /** The jobs to export, and any filters that came along from History. */
@@ -22,15 +23,7 @@ export function FilterFields({ selection }: { selection: Selection }) {
               selected={jobIds.length === 0}
               onPress={selection.chooseAllJobs}
             />
-            {jobs.map(({ id, name, color }) => (
-              <Chip
-                key={id}
-                label={name}
-                leading={<Dot color={color} />}
-                selected={jobIds.includes(id)}
-                onPress={() => selection.toggleJob(id)}
-              />
-            ))}
+            <JobFilterChips chosenIds={jobIds} onToggle={selection.toggleJob} />
           </Row>
         </Field>
       )}

@@ -9,6 +9,7 @@ import {
   type ShiftFilter,
 } from '@shiftworth/records';
 import { filterShifts } from '@shiftworth/reports';
+import { toggled } from '../../components/filters/toggled';
 import { usePeriod } from '../../hooks/usePeriod';
 import { ALL_TIME, usePricedShifts } from '../../hooks/usePricedShifts';
 import {
@@ -16,7 +17,6 @@ import {
   type ScheduledJob,
 } from '../../hooks/useScheduledJobs';
 import type { AppRoutes } from '../../navigation/routes';
-import { toggled } from '../history/toggled';
 
 export type Selection = ReturnType<typeof useSelection>;
 
@@ -24,7 +24,7 @@ export type Selection = ReturnType<typeof useSelection>;
 export function useSelection(first: AppRoutes['Export']) {
   const { t } = useTranslation();
   const thisMonth = usePeriod('month').range;
-  const [chosen, setRange] = useState(first.range ?? thisMonth);
+  const [chosen, setChosen] = useState(first.range ?? thisMonth);
   const [filter, setFilter] = useState(first.filter ?? NO_FILTER);
   // A month can also be a pay period. Chosen as a month, it keeps its date fields.
   const [isByDates, setIsByDates] = useState(false);
@@ -51,12 +51,12 @@ export function useSelection(first: AppRoutes['Export']) {
     range: isChosen(ALL_TIME) ? workedRange : chosen,
     isChosen,
     setRange(range: DateRange) {
-      setRange(range);
+      setChosen(range);
       setIsByDates(true);
     },
     payPeriodJob: isByDates ? undefined : scheduledJobs.find(isPayPeriodOf),
     choosePayPeriod({ id, paySchedule }: ScheduledJob, date: LocalDate) {
-      setRange(payPeriodOf(paySchedule, date));
+      setChosen(payPeriodOf(paySchedule, date));
       setIsByDates(false);
       change({ jobIds: [id] });
     },

@@ -2,18 +2,18 @@ import { useState } from 'react';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import type { ShiftFilter } from '@shiftworth/records';
+import { jobOf, type ShiftFilter } from '@shiftworth/records';
 import { isSameFilter } from '@shiftworth/reports';
+import { toggled } from '../../components/filters/toggled';
 import { NameDialog } from '../../components/NameDialog';
+import { useLoadedSlot } from '../../hooks/useLoadedSlot';
 import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { jobsSlot } from '../../store/slots';
-import { saveView } from '../../store/viewActions';
+import { savedViewsSlot, saveView } from '../../store/viewActions';
 import { Chip, ChipStrip } from '../../ui';
-import { toggled } from './toggled';
 import type { History } from './useHistory';
-import { useSavedViews } from './useSavedViews';
 
 /** The filters in force, led by their view's name or an offer to save them as one. */
 export function ActiveFilters({ history }: { history: History }) {
@@ -24,7 +24,7 @@ export function ActiveFilters({ history }: { history: History }) {
   const grouping = history.period.unit;
   const payJobId = history.payJob?.id;
   const parts = useFilterParts(filter);
-  const { data: views } = useSavedViews();
+  const { data: views } = useLoadedSlot(savedViewsSlot);
   const openView = views?.find(
     view =>
       view.grouping === grouping &&
@@ -80,8 +80,7 @@ function useFilterParts({ dates, jobIds, types }: ShiftFilter): FilterPart[] {
   const choices = [
     ...jobIds.map(id => ({
       key: id,
-      name:
-        jobs.find(job => job.id === id)?.name ?? t('history.filter.deletedJob'),
+      name: jobOf(jobs, id)?.name ?? t('history.filter.deletedJob'),
       without: { jobIds: toggled(jobIds, id) },
     })),
     ...types.map(type => ({

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { SHIFT_TYPES, type ShiftFilter } from '@shiftworth/records';
 import { DateRangeFields } from '../../components/DateRangeFields';
-import { useSlot } from '../../hooks/useSlot';
-import { jobsSlot } from '../../store/slots';
+import { JobFilterChips } from '../../components/filters/JobFilterChips';
+import { toggled } from '../../components/filters/toggled';
 import {
   Button,
   Chip,
-  Dot,
   Field,
   Row,
   SegmentsField,
   Sheet,
   SideBySide,
 } from '../../ui';
-import { toggled } from './toggled';
 import type { History } from './useHistory';
 
 interface Props {
@@ -23,7 +21,6 @@ interface Props {
 
 export function FilterSheet({ history, onClose }: Props) {
   const { t } = useTranslation();
-  const jobs = useSlot(jobsSlot);
   const {
     filter: { jobIds, types },
     changeFilter,
@@ -34,15 +31,10 @@ export function FilterSheet({ history, onClose }: Props) {
       {!history.payJob && (
         <Field label={t('history.filter.jobs')}>
           <Row wrap>
-            {jobs.map(({ id, name, color }) => (
-              <Chip
-                key={id}
-                label={name}
-                leading={<Dot color={color} />}
-                selected={jobIds.includes(id)}
-                onPress={() => changeFilter({ jobIds: toggled(jobIds, id) })}
-              />
-            ))}
+            <JobFilterChips
+              chosenIds={jobIds}
+              onToggle={id => changeFilter({ jobIds: toggled(jobIds, id) })}
+            />
           </Row>
         </Field>
       )}

@@ -1,4 +1,4 @@
-import { useReducer, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ListFilter from 'lucide-react-native/icons/list-filter';
@@ -8,11 +8,12 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { gutter, space } from '@shiftworth/theme';
 import { useOpenPremium } from '../../hooks/usePremium';
+import { useRetry } from '../../hooks/useRetry';
 import { HISTORY_LAYOUTS } from '../../store/rota/historyLayout';
 import { IconButton, Screen, Segments, TextField } from '../../ui';
 import { HistoryCalendar } from './calendar/HistoryCalendar';
 import { FilterSheet } from './FilterSheet';
-import { HistoryResults } from './HistoryResults';
+import { HistoryList } from './list/HistoryList';
 import { SavedViewsSheet } from './SavedViewsSheet';
 import { useHistory } from './useHistory';
 
@@ -21,11 +22,13 @@ export function HistoryScreen() {
   const history = useHistory();
   const openPremium = useOpenPremium();
   const [tool, setTool] = useState<'search' | 'filters' | 'views'>();
-  const [tries, retry] = useReducer(count => count + 1, 0);
+  const [tries, retry] = useRetry();
   const { layout, range, appliedFilter: filter } = history;
-  const Results = layout === 'calendar' ? HistoryCalendar : HistoryResults;
+  const Results = layout === 'calendar' ? HistoryCalendar : HistoryList;
   const { words } = filter;
   const showsSearch = tool === 'search' || words !== '';
+  // The keyboard leaves little room for matches.
+  const isSearchingList = tool === 'search' && layout === 'list';
   const closeTool = () => setTool(undefined);
 
   function closeSearch() {
@@ -89,22 +92,20 @@ export function HistoryScreen() {
           />
         </View>
       )}
-      {layout && (
-        <>
-          <View style={styles.control}>
-            <Segments
-              label={t('history.layout.label')}
-              options={HISTORY_LAYOUTS.map(value => ({
-                value,
-                label: t(`history.layout.${value}`),
-              }))}
-              value={layout}
-              onChange={history.chooseLayout}
-            />
-          </View>
-          <Results key={tries} history={history} onRetry={retry} />
-        </>
+      {layout && !isSearchingList && (
+        <View style={styles.control}>
+          <Segments
+            label={t('history.layout.label')}
+            options={HISTORY_LAYOUTS.map(value => ({
+              value,
+              label: t(`history.layout.${value}`),
+            }))}
+            value={layout}
+            onChange={history.chooseLayout}
+          />
+        </View>
       )}
+      {layout && <Results key={tries} history={history} onRetry={retry} />}
       {tool === 'filters' && (
         <FilterSheet history={history} onClose={closeTool} />
       )}

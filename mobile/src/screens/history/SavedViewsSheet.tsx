@@ -6,9 +6,14 @@ import { useTranslation } from 'react-i18next';
 import type { SavedView } from '@shiftworth/records';
 import { FailureBanner } from '../../components/FailureBanner';
 import { NameDialog } from '../../components/NameDialog';
+import { useLoadedSlot } from '../../hooks/useLoadedSlot';
 import { useTask } from '../../hooks/useTask';
 import { useRecordStore } from '../../providers/StoreProvider';
-import { deleteView, renameView } from '../../store/viewActions';
+import {
+  deleteView,
+  renameView,
+  savedViewsSlot,
+} from '../../store/viewActions';
 import {
   Column,
   IconButton,
@@ -18,7 +23,6 @@ import {
   Sheet,
   useConfirm,
 } from '../../ui';
-import { useSavedViews } from './useSavedViews';
 
 interface Props {
   onOpen(view: SavedView): void;
@@ -30,7 +34,7 @@ export function SavedViewsSheet({ onOpen, onClose }: Props) {
   const store = useRecordStore();
   const confirm = useConfirm();
   const task = useTask();
-  const { data: views, error } = useSavedViews();
+  const { data: views, error } = useLoadedSlot(savedViewsSlot);
   const [renaming, setRenaming] = useState<SavedView>();
 
   async function remove({ id, name }: SavedView) {

@@ -12,8 +12,7 @@ import { useActiveJob } from '../../hooks/useActiveJob';
 import { usePeriod } from '../../hooks/usePeriod';
 import { ALL_TIME } from '../../hooks/usePricedShifts';
 import { useScheduledJobs } from '../../hooks/useScheduledJobs';
-import { useSlot } from '../../hooks/useSlot';
-import { shiftIndexSlot } from '../../store/slots';
+import { useShiftCount } from '../../hooks/useShiftCount';
 import { useHistoryLayout } from './useHistoryLayout';
 
 const MOST_DAYS_LISTED_BY_DAY = 92;
@@ -39,7 +38,7 @@ export function useHistory() {
     () => filtersFor(chosenFilter, payJob?.id),
     [chosenFilter, payJob?.id],
   );
-  const { countByJob } = useSlot(shiftIndexSlot);
+  const hasShifts = useShiftCount() > 0;
   const range = rangeOf(filter, period.range);
   const groupUnit: GroupUnit =
     daysBetween(range.from, range.to) < MOST_DAYS_LISTED_BY_DAY
@@ -58,7 +57,7 @@ export function useHistory() {
     appliedFilter,
     range,
     groupUnit,
-    hasShifts: Object.values(countByJob).some(count => count > 0),
+    hasShifts,
     isFiltered: !isSameFilter(filter, NO_FILTER),
     changeFilter: (change: Partial<ShiftFilter>) =>
       setFilter(current => ({ ...current, ...change })),

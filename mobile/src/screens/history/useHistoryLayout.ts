@@ -1,5 +1,5 @@
 import { useAttempt } from '../../hooks/useAttempt';
-import { useSlots } from '../../hooks/useSlot';
+import { useLoadedSlot } from '../../hooks/useLoadedSlot';
 import { useRecordStore } from '../../providers/StoreProvider';
 import {
   chooseHistoryLayout,
@@ -7,14 +7,12 @@ import {
   type HistoryLayout,
 } from '../../store/rota/historyLayout';
 
-const SLOTS = [historyLayoutSlot];
-
 /** The layout is undefined until it has been read. One that cannot be read must not hide the shifts. */
 export function useHistoryLayout() {
   const store = useRecordStore();
   const attempt = useAttempt();
-  const { data, error } = useSlots(SLOTS);
-  const layout = error === undefined ? data?.[0] : historyLayoutSlot.empty;
+  const { data, error } = useLoadedSlot(historyLayoutSlot);
+  const layout = error === undefined ? data : historyLayoutSlot.empty;
   const choose = (chosen: HistoryLayout) =>
     attempt(() => chooseHistoryLayout(store, chosen));
   return [layout, choose] as const;

@@ -1,21 +1,17 @@
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import Eraser from 'lucide-react-native/icons/eraser';
-import Repeat from 'lucide-react-native/icons/repeat';
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { gutter, space } from '@shiftworth/theme';
 import { Loaded } from '../../../components/Loaded';
 import { PeriodHeading } from '../../../components/PeriodHeading';
-import { TotalsCard } from '../../../components/TotalsCard';
-import { Column, ListCard, ListRow, Text, useBottomInset } from '../../../ui';
+import { Column, Text, useBottomInset } from '../../../ui';
 import { ActiveFilters } from '../ActiveFilters';
 import type { History } from '../useHistory';
-import { Legend } from './Legend';
+import { MonthSummary } from './MonthSummary';
 import { PlanningStrip } from './PlanningStrip';
 import { TappableMonth } from './TappableMonth';
 import { useMonth } from './useMonth';
-import { usePlanning } from './usePlanning';
 
 interface Props {
   history: History;
@@ -76,35 +72,6 @@ export function HistoryCalendar({ history, onRetry }: Props) {
           />
         )}
       </Column>
-    </>
-  );
-}
-
-function MonthSummary({ worked, entries }: ReturnType<typeof useMonth>) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const planning = usePlanning();
-  const plans = entries.filter(({ isPlanned }) => isPlanned);
-  return (
-    <>
-      {plans.length > 0 && <Legend plans={plans} />}
-      {worked.length > 0 && <TotalsCard shifts={worked} />}
-      <ListCard>
-        <ListRow
-          glyph={Repeat}
-          title={t('rota.title')}
-          detail={t('rota.detail')}
-          onPress={() => navigation.navigate('Rota')}
-        />
-        {plans.length > 0 && (
-          <ListRow
-            danger
-            glyph={Eraser}
-            title={t('rota.clear.label')}
-            onPress={() => planning.clear(plans.map(({ shift }) => shift))}
-          />
-        )}
-      </ListCard>
     </>
   );
 }

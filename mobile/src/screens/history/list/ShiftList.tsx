@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { PricedShift } from '@shiftworth/pay';
 import { groupShifts, type GroupUnit } from '@shiftworth/reports';
 import { gutter, space } from '@shiftworth/theme';
-import { useBottomInset } from '../../ui';
+import { useBottomInset } from '../../../ui';
 import { ADD_BUTTON_SIZE } from './AddShiftButton';
 import { GroupHeading } from './GroupHeading';
 import { ShiftRow } from './ShiftRow';
@@ -13,10 +13,11 @@ interface Props {
   shifts: PricedShift[];
   unit: GroupUnit;
   header: ReactElement;
+  footer: ReactElement | null;
   empty: ReactElement;
 }
 
-export function ShiftList({ shifts, unit, header, empty }: Props) {
+export function ShiftList({ shifts, unit, header, footer, empty }: Props) {
   const paddingBottom = useBottomInset() + ADD_BUTTON_SIZE;
   const items = useMemo(
     () => groupShifts(shifts, unit).flatMap(group => [group, ...group.shifts]),
@@ -34,6 +35,7 @@ export function ShiftList({ shifts, unit, header, empty }: Props) {
       contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.item}
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       renderItem={({ item }) => (
         <View style={styles.item}>

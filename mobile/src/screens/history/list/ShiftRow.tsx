@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { daysBetween, localDateOf, type PricedShift } from '@shiftworth/pay';
+import { jobOf } from '@shiftworth/records';
 import { radius, space } from '@shiftworth/theme';
-import { useDeleteShift } from '../../hooks/useDeleteShift';
-import { useSlot } from '../../hooks/useSlot';
-import { useFormat } from '../../providers/FormatProvider';
-import { jobsSlot } from '../../store/slots';
-import { Badge, Card, Column, Row, Text } from '../../ui';
+import { useDeleteShift } from '../../../hooks/useDeleteShift';
+import { useSlot } from '../../../hooks/useSlot';
+import { useFormat } from '../../../providers/FormatProvider';
+import { jobsSlot } from '../../../store/slots';
+import { Badge, Card, Column, Hint, Row, Text } from '../../../ui';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
@@ -20,7 +21,7 @@ export function ShiftRow({ priced, showsDay }: Props) {
   const navigation = useNavigation();
   const deleteShift = useDeleteShift();
   const { shift } = priced;
-  const job = useSlot(jobsSlot).find(({ id }) => id === shift.jobId);
+  const job = jobOf(useSlot(jobsSlot), shift.jobId);
   const texts = useRowTexts(priced, job?.name);
   return (
     <SwipeToDelete
@@ -34,22 +35,17 @@ export function ShiftRow({ priced, showsDay }: Props) {
           <Row spread wrap>
             <Text variant="strong" tabular>
               {texts.times}
-              {texts.daysLater && (
-                <Text
-                  variant="caption"
-                  color="muted"
-                >{` ${texts.daysLater}`}</Text>
-              )}
+              {texts.daysLater && <Hint>{` ${texts.daysLater}`}</Hint>}
             </Text>
             <Text variant="strong" tabular>
               {texts.pay}
             </Text>
           </Row>
-          <Text variant="caption" color="muted">
+          <Hint>
             {[showsDay && texts.day, texts.worked, job?.name]
               .filter(Boolean)
               .join(' · ')}
-          </Text>
+          </Hint>
           {(texts.type || texts.overtime) && (
             <Row wrap gap="xs">
               {texts.type && <Badge label={texts.type} />}

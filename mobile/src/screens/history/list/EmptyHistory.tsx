@@ -2,12 +2,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { localDateOf } from '@shiftworth/pay';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useRecordStore } from '../../providers/StoreProvider';
-import { latestShift } from '../../store/latestShift';
-import { Button, Notice } from '../../ui';
-import type { History } from './useHistory';
+import { dateOfShift } from '@shiftworth/pay';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useRecordStore } from '../../../providers/StoreProvider';
+import { latestShift } from '../../../store/latestShift';
+import { Button, Notice } from '../../../ui';
+import type { History } from '../useHistory';
 
 /** Says why the list is empty, and offers the way on. */
 export function EmptyHistory({ history }: { history: History }) {
@@ -18,7 +18,7 @@ export function EmptyHistory({ history }: { history: History }) {
   async function goToLatest() {
     const shift = await latestShift(store);
     if (shift) {
-      history.period.goTo(localDateOf(shift.start, shift.zone));
+      history.period.goTo(dateOfShift(shift));
     }
   }
 

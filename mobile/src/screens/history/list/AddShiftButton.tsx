@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { gutter, radius, shadow } from '@shiftworth/theme';
-import { Icon, Touchable, useBottomInset, useColors } from '../../ui';
+import { Icon, Touchable, useBottomInset, useColors } from '../../../ui';
 
 export const ADD_BUTTON_SIZE = 56;
 

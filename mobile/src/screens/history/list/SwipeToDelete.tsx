@@ -6,8 +6,8 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radius, space } from '@shiftworth/theme';
-import { useAttempt } from '../../hooks/useAttempt';
-import { Icon, Row, Text, Touchable, useColors } from '../../ui';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { Icon, Row, Text, Touchable, useColors } from '../../../ui';
 
 const DELETE_DISTANCE = 110;
 

@@ -1,26 +1,26 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterShifts } from '@shiftworth/reports';
-import { JobChips } from '../../components/JobChips';
-import { PeriodStepper } from '../../components/PeriodStepper';
-import { TotalsCard } from '../../components/TotalsCard';
-import { useFailureText } from '../../hooks/useFailureText';
-import { usePricedShifts } from '../../hooks/usePricedShifts';
-import { useScheduledJobs } from '../../hooks/useScheduledJobs';
-import { Button, Column, Loading, Notice } from '../../ui';
-import { ActiveFilters } from './ActiveFilters';
+import { JobChips } from '../../../components/JobChips';
+import { PeriodStepper } from '../../../components/PeriodStepper';
+import { TotalsCard } from '../../../components/TotalsCard';
+import { useFailureText } from '../../../hooks/useFailureText';
+import { usePricedShifts } from '../../../hooks/usePricedShifts';
+import { useScheduledJobs } from '../../../hooks/useScheduledJobs';
+import { Button, Column, Loading, Notice } from '../../../ui';
+import { ActiveFilters } from '../ActiveFilters';
+import type { History } from '../useHistory';
 import { AddShiftButton } from './AddShiftButton';
 import { EmptyHistory } from './EmptyHistory';
 import { PayslipLink } from './PayslipLink';
 import { ShiftList } from './ShiftList';
-import type { History } from './useHistory';
 
 interface Props {
   history: History;
   onRetry(): void;
 }
 
-export function HistoryResults({ history, onRetry }: Props) {
+export function HistoryList({ history, onRetry }: Props) {
   const { t } = useTranslation();
   const failureText = useFailureText();
   const scheduledJobs = useScheduledJobs();
@@ -31,6 +31,9 @@ export function HistoryResults({ history, onRetry }: Props) {
     [priced, filter],
   );
   const nothingMatches = isFiltered && shifts.length === 0;
+  const totals = shifts.length > 0 ? <TotalsCard shifts={shifts} /> : null;
+  // Below the totals, a search's matches would be behind the keyboard.
+  const matchesComeFirst = filter.words !== '';
 
   function drawEmpty() {
     if (error !== undefined) {
@@ -53,6 +56,7 @@ export function HistoryResults({ history, onRetry }: Props) {
         shifts={shifts}
         unit={history.groupUnit}
         empty={drawEmpty()}
+        footer={matchesComeFirst ? totals : null}
         header={
           <Column gap="sm">
             {filter.dates === 'period' && (
@@ -66,7 +70,7 @@ export function HistoryResults({ history, onRetry }: Props) {
               />
             )}
             {isFiltered && <ActiveFilters history={history} />}
-            {shifts.length > 0 && <TotalsCard shifts={shifts} />}
+            {!matchesComeFirst && totals}
             {payJob && shifts.length > 0 && (
               <PayslipLink jobId={payJob.id} date={history.range.to} />
             )}

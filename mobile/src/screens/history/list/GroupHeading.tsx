@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { GroupUnit, ShiftGroup } from '@shiftworth/reports';
 import { space } from '@shiftworth/theme';
-import { useFormat } from '../../providers/FormatProvider';
-import { Row, Text } from '../../ui';
+import { useFormat } from '../../../providers/FormatProvider';
+import { Hint, Row, Text } from '../../../ui';
 
 interface Props {
   group: ShiftGroup;
@@ -17,9 +17,9 @@ export function GroupHeading({ group: { firstDay, totals }, unit }: Props) {
         {format[unit](firstDay)}
       </Text>
       {totals.shifts > 1 && (
-        <Text variant="caption" color="muted" tabular>
+        <Hint tabular>
           {`${format.duration(totals.workedMin)} · ${format.money(totals.pay)}`}
-        </Text>
+        </Hint>
       )}
     </Row>
   );
