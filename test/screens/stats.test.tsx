@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { aJob, aShift, daysOf } from '../builders';
 import { tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
 async function openStats(options) {
@@ -22,7 +23,7 @@ test.each(['See Premium', 'Export'])(
 
 test('without shifts it says how to start', async () => {
   await openStats({});
-  expect(screen.getByText('No stats yet')).toBeOnTheScreen();
+  expectText('No stats yet');
 });
 
 test('touching a bar shows its figures', async () => {
@@ -30,7 +31,7 @@ test('touching a bar shows its figures', async () => {
     shifts: [...daysOf([10]), aShift({ date: '2026-03-10' })],
   });
   await tap('2 Mar – 8 Mar 2026, 10 h, including 2 h overtime');
-  expect(screen.getByText('Includes 2 h overtime')).toBeOnTheScreen();
+  expectText('Includes 2 h overtime');
 });
 
 test('old shifts are read only when a chart is paged back to them', async () => {
@@ -43,7 +44,7 @@ test('old shifts are read only when a chart is paged back to them', async () => 
   expect(reads.mock.calls.flat(2)).not.toContain('shifts/2025-06-10');
   await tap('Earlier months');
   expect(reads.mock.calls.flat(2)).toContain('shifts/2025-06-10');
-  expect(screen.getByLabelText('June 2025, £160.00')).toBeOnTheScreen();
+  expectLabel('June 2025, £160.00');
   expect(screen.getByRole('button', { name: 'Earlier months' })).toBeDisabled();
 });
 
@@ -53,9 +54,9 @@ test('the job filter narrows charts and habits', async () => {
     shifts: [...daysOf([10]), aShift({ jobId: 'bar', date: '2026-03-03' })],
   });
   await tap('Bar');
-  expect(screen.getByLabelText('March 2026, £80.00')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Average start, 09:00')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Busiest day, Tuesday')).toBeOnTheScreen();
+  expectLabel('March 2026, £80.00');
+  expectLabel('Average start, 09:00');
+  expectLabel('Busiest day, Tuesday');
 });
 
 test('the trend compares the same days of last week', async () => {
@@ -64,12 +65,10 @@ test('the trend compares the same days of last week', async () => {
     shifts: daysOf([4, 4, 8, 8, 8, 0, 0, 6, 6]),
   });
   await tap('Week');
-  expect(
-    screen.getByLabelText('Hours, 12 h, was 8 h, Up 50%'),
-  ).toBeOnTheScreen();
+  expectLabel('Hours, 12 h, was 8 h, Up 50%');
 });
 
-test('a failed read can be tried again', async () => {
+test('a chart that could not be read is tried again on the same page', async () => {
   const phone = await launchWith({
     premium: true,
     shifts: [aShift({ date: '2025-06-10' }), aShift()],
@@ -79,6 +78,5 @@ test('a failed read can be tried again', async () => {
   await tap('Earlier months');
   phone.services.storage.failReads = false;
   await tap('Try again');
-  await tap('Earlier months');
-  expect(screen.getByLabelText('June 2025, £160.00')).toBeOnTheScreen();
+  expectLabel('June 2025, £160.00');
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Column, Row, Text } from '../../ui';
+import { Column, Hint, Row, Text } from '../../ui';
 
 interface Props {
   title: string;
@@ -15,11 +15,7 @@ export function CardHeading({ title, detail, children }: Props) {
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="muted" aria-live="polite">
-            {detail}
-          </Text>
-        )}
+        {detail !== undefined && <Hint aria-live="polite">{detail}</Hint>}
       </Column>
       {children}
     </Row>

@@ -14,7 +14,7 @@ import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
 import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
 import { openShiftSlot } from '../../store/slots';
-import { Banner, Card, Text } from '../../ui';
+import { Banner, Card, Hint } from '../../ui';
 import { CardHeading } from './CardHeading';
 import { ForecastBreakdown } from './ForecastBreakdown';
 import { SimulatorButton } from './SimulatorButton';
@@ -46,9 +46,7 @@ export function ForecastCard({ jobs, today, onRetry }: StatsCardProps) {
             <HeroAmount
               label={t(
                 `stats.forecast.${looksAhead(forecast) ? 'total' : 'soFar'}`,
-                {
-                  month,
-                },
+                { month },
               )}
               amount={forecast.total.pay}
             />
@@ -76,12 +74,10 @@ function Basis({ basis, plannedCount, jobsWithoutPattern }: Forecast) {
   return (
     <>
       {plannedCount > 0 && (
-        <Text variant="caption" color="muted">
-          {t('stats.forecast.planned', { count: plannedCount })}
-        </Text>
+        <Hint>{t('stats.forecast.planned', { count: plannedCount })}</Hint>
       )}
       {basis && (
-        <Text variant="caption" color="muted">
+        <Hint>
           {t(
             plannedCount > 0
               ? 'stats.forecast.basisBesidePlan'
@@ -91,12 +87,10 @@ function Basis({ basis, plannedCount, jobsWithoutPattern }: Forecast) {
               date: format.dayAndMonth(basis.since),
             },
           )}
-        </Text>
+        </Hint>
       )}
       {jobsWithoutPattern.map(({ id, name }) => (
-        <Text key={id} variant="caption" color="muted">
-          {t('stats.forecast.jobLeftOut', { name })}
-        </Text>
+        <Hint key={id}>{t('stats.forecast.jobLeftOut', { name })}</Hint>
       ))}
     </>
   );

@@ -5,8 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { space } from '@shiftworth/theme';
 import { useIsPremium, useOpenPremium } from '../../hooks/usePremium';
-import { useSlot } from '../../hooks/useSlot';
-import { shiftIndexSlot } from '../../store/slots';
+import { useShiftCount } from '../../hooks/useShiftCount';
 import { Button, Chip, ListCard, Notice, Screen } from '../../ui';
 import { CommunityRow } from './CommunityRow';
 import { LockedPreview } from './LockedPreview';
@@ -18,8 +17,7 @@ export function StatsScreen() {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const openPremium = useOpenPremium();
-  const { countByJob } = useSlot(shiftIndexSlot);
-  const hasShifts = Object.values(countByJob).some(count => count > 0);
+  const hasShifts = useShiftCount() > 0;
   const stats = hasShifts ? <StatsCards /> : <EmptyStats />;
   return (
     <Screen

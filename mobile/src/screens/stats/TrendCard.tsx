@@ -12,7 +12,7 @@ import { Loaded } from '../../components/Loaded';
 import { useSettings } from '../../hooks/useSettings';
 import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
 import { useFormat } from '../../providers/FormatProvider';
-import { Badge, Card, Column, Row, Segments, Text } from '../../ui';
+import { Badge, Card, Column, Hint, Row, Segments, Text } from '../../ui';
 import { CardHeading } from './CardHeading';
 import { StatFigure } from './StatFigure';
 import type { StatsCardProps } from './statsCardProps';
@@ -63,17 +63,13 @@ function Comparison({ current, previous, hasSalary }: Trend) {
           write={format.money}
         />
       </Row>
-      <Text variant="caption" color="muted">
+      <Hint>
         {t('stats.trend.compared', {
           current: format.range(current.range),
           previous: format.range(previous.range),
         })}
-      </Text>
-      {hasSalary && (
-        <Text variant="caption" color="muted">
-          {t('stats.trend.salary')}
-        </Text>
-      )}
+      </Hint>
+      {hasSalary && <Hint>{t('stats.trend.salary')}</Hint>}
     </>
   );
 }
@@ -89,12 +85,13 @@ function Change({ name, before, after, write }: ChangeProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const change = percentChange(before, after);
-  const direction = change === null ? undefined : directionOf(change);
   const verdict =
-    direction &&
-    t(`stats.trend.${direction}`, {
-      percent: format.percent(Math.abs(change ?? 0)),
-    });
+    change === null
+      ? undefined
+      : t(`stats.trend.${directionOf(change)}`, {
+          percent: format.percent(Math.abs(change)),
+        });
+  const hasRisen = change !== null && change > 0;
   const was = t('stats.trend.was', { figure: write(before) });
   return (
     <Column
@@ -107,15 +104,10 @@ function Change({ name, before, after, write }: ChangeProps) {
         {name}
       </Text>
       <StatFigure variant="figure">{write(after)}</StatFigure>
-      <Text variant="caption" color="muted">
-        {was}
-      </Text>
+      <Hint>{was}</Hint>
       {verdict !== undefined && (
         <Row>
-          <Badge
-            label={verdict}
-            tone={direction === 'up' ? 'success' : 'info'}
-          />
+          <Badge label={verdict} tone={hasRisen ? 'success' : 'info'} />
         </Row>
       )}
     </Column>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -16,13 +15,21 @@ import { SeriesChart } from './SeriesChart';
 
 interface Props extends StatsCardProps {
   unit: StatsUnit;
+  pagesBack: number;
+  onPage(pagesBack: number): void;
 }
 
-export function ChartCard({ unit, jobs, today, onRetry }: Props) {
+export function ChartCard({
+  unit,
+  pagesBack,
+  onPage,
+  jobs,
+  today,
+  onRetry,
+}: Props) {
   const { t } = useTranslation();
   const { weekStartsOn } = useSettings();
   const { days } = useSlot(shiftIndexSlot);
-  const [pagesBack, setPagesBack] = useState(0);
   const range = seriesRange(unit, today, pagesBack, weekStartsOn);
   const shifts = useShiftsOfJobs(jobs, range);
   // Stored days are in UTC, so the first can hold a shift of the local day before.
@@ -34,13 +41,13 @@ export function ChartCard({ unit, jobs, today, onRetry }: Props) {
           glyph={ChevronLeft}
           label={t(`stats.chart.${unit}.earlier`)}
           disabled={!hasEarlier}
-          onPress={() => setPagesBack(pagesBack + 1)}
+          onPress={() => onPage(pagesBack + 1)}
         />
         <IconButton
           glyph={ChevronRight}
           label={t(`stats.chart.${unit}.later`)}
           disabled={pagesBack === 0}
-          onPress={() => setPagesBack(pagesBack - 1)}
+          onPress={() => onPage(pagesBack - 1)}
         />
       </CardHeading>
       <View style={styles.body}>

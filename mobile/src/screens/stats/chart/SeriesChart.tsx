@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SeriesPoint, StatsUnit } from '@shiftworth/reports';
-import { Column, Dot, Row, Text, useColors } from '../../../ui';
+import { Column, Dot, Hint, Row, Text, useColors } from '../../../ui';
 import { StatFigure } from '../StatFigure';
 import { BarChart } from './BarChart';
 import { useMeasure } from './useMeasure';
@@ -50,11 +50,11 @@ export function SeriesChart({ unit, points }: Props) {
           <StatFigure variant="title">{reading.words.figure}</StatFigure>
           <Row>
             {reading.overtime > 0 && <Dot color={colors.success} />}
-            <Text variant="caption" color="muted" tabular>
+            <Hint tabular>
               {reading.overtime > 0
                 ? t('stats.chart.overtime', { figure: reading.words.overtime })
                 : t('stats.chart.noOvertime')}
-            </Text>
+            </Hint>
           </Row>
         </Column>
       )}
