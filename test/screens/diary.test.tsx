@@ -3,6 +3,7 @@ import { DAY } from '@shiftworth/pay';
 import { wipeLocalData } from '../../mobile/src/store/lock/wipeLocalData';
 import { openRecordStore } from '../../mobile/src/store/openRecordStore';
 import { fill, pick, settle, tap } from '../support';
+import { expectText } from './expectations';
 import { launchWith } from './journeys';
 
 const button = name => screen.queryByRole('button', { name });
@@ -26,7 +27,7 @@ describe('entries', () => {
     await launchWith();
     await tap('Diary');
     await tap('See Premium');
-    expect(screen.getByText('Shiftworth Premium')).toBeOnTheScreen();
+    expectText('Shiftworth Premium');
   });
 
   test.each([
@@ -40,12 +41,23 @@ describe('entries', () => {
     expect(button(/16 Mar, Swapped with Zoë/)).toBeOnTheScreen();
   });
 
+  test('a diary that could not be read can be tried again', async () => {
+    const { phone } = await startEntry();
+    await tap('Done');
+    await phone.relaunch();
+    phone.services.storage.failReads = true;
+    await tap('Diary');
+    phone.services.storage.failReads = false;
+    await tap('Try again');
+    expect(button(/Swapped with Zoë/)).toBeOnTheScreen();
+  });
+
   test('an entry left empty is not kept', async () => {
     await startEntry();
     await settle(500);
     await fill('What happened?', ' ');
     await tap('Done');
-    expect(screen.getByText('No entries yet')).toBeOnTheScreen();
+    expectText('No entries yet');
   });
 
   test('search ignores case and accents', async () => {
@@ -64,7 +76,7 @@ describe('entries', () => {
     const { phone } = await startEntry();
     phone.services.storage.failWrites = true;
     await tap('Back');
-    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+    expectText(/could not be saved/);
     await tap('Back');
     await tap('Keep editing');
     phone.services.storage.failWrites = false;
@@ -123,7 +135,7 @@ describe('photos', () => {
     const { files } = await startEntry();
     files.isFull = true;
     await tap('Camera');
-    expect(screen.getByText(/could not be added/)).toBeOnTheScreen();
+    expectText(/could not be added/);
   });
 
   test('a file is removed only once its record is saved', async () => {
@@ -153,7 +165,7 @@ describe('photos', () => {
     await tap('Camera');
     files.names.clear();
     await tap('Photo 1 of 1');
-    expect(screen.getByText(/not on this phone/)).toBeOnTheScreen();
+    expectText(/not on this phone/);
   });
 
   test('a wipe removes the files', async () => {
@@ -175,7 +187,7 @@ describe('voice notes', () => {
     const { audio } = await startEntry();
     await record(audio, 300_200);
     expect(audio.activity().name).toBe('idle');
-    expect(screen.getByText('0:00 / 5:00')).toBeOnTheScreen();
+    expectText('0:00 / 5:00');
   });
 
   test('the background stops one and keeps it', async () => {
@@ -203,7 +215,7 @@ describe('voice notes', () => {
     await tap('Play voice note 1');
     await tap('Play voice note 2');
     await act(async () => audio.activity().reach(7000));
-    expect(screen.getByText('0:07 / 0:30')).toBeOnTheScreen();
+    expectText('0:07 / 0:30');
     expect(button('Pause voice note 1')).toBeNull();
     await act(async () => audio.activity().finish());
     expect(button('Play voice note 2')).toBeOnTheScreen();

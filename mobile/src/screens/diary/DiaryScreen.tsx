@@ -1,15 +1,22 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { FailureBanner } from '../../components/FailureBanner';
+import { useFailureText } from '../../hooks/useFailureText';
 import { useIsPremium, useOpenPremium } from '../../hooks/usePremium';
-import { Button, Loading, Notice, Screen } from '../../ui';
+import { useRetry } from '../../hooks/useRetry';
+import { Banner, Button, Loading, Notice, Screen } from '../../ui';
 import { DiaryOffer } from './DiaryOffer';
 import { EntryList } from './EntryList';
 import { useEntries } from './useEntries';
 
 export function DiaryScreen() {
+  const [tries, retry] = useRetry();
+  return <Diary key={tries} onRetry={retry} />;
+}
+
+function Diary({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
+  const failureText = useFailureText();
   const isPremium = useIsPremium();
   const openPremium = useOpenPremium();
   const { data: entries, error } = useEntries();
@@ -22,7 +29,15 @@ export function DiaryScreen() {
   if (!entries) {
     return (
       <Screen title={title}>
-        {error ? <FailureBanner error={error} /> : <Loading />}
+        {error === undefined ? (
+          <Loading />
+        ) : (
+          <Banner
+            tone="danger"
+            message={failureText(error)}
+            action={{ label: t('ui.tryAgain'), onPress: onRetry }}
+          />
+        )}
       </Screen>
     );
   }

@@ -10,8 +10,8 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useServices } from '../../providers/ServicesProvider';
 import type { EntryEditor } from '../../store/diary/entryEditor';
 import { Banner, Button, Column, Icon, Row, Text, Touchable } from '../../ui';
+import type { Recorder } from './clips/useRecorder';
 import { useAttach } from './useAttach';
-import type { Recorder } from './useRecorder';
 
 interface Props {
   editor: EntryEditor;

@@ -5,7 +5,7 @@ import { v4 as newId } from 'uuid';
 import { localDateOf } from '@shiftworth/pay';
 import type { DiaryEntry } from '@shiftworth/records';
 import { FailureBanner } from '../../components/FailureBanner';
-import { useSlots } from '../../hooks/useSlot';
+import { useLoadedSlot } from '../../hooks/useLoadedSlot';
 import type { AppRoutes } from '../../navigation/routes';
 import { useServices } from '../../providers/ServicesProvider';
 import type { Clock } from '../../services/clock';
@@ -20,9 +20,10 @@ export function DiaryEditorScreen({
   const { t } = useTranslation();
   const { clock } = useServices();
   const [id] = useState(() => route.params.entryId ?? newId());
-  const { data, error } = useSlots(useMemo(() => [entrySlot(id)], [id]));
-  return data ? (
-    <EntryPage opened={data[0] ?? blankEntry(id, clock)} />
+  const slot = useMemo(() => entrySlot(id), [id]);
+  const { data: stored, error } = useLoadedSlot(slot);
+  return stored !== undefined ? (
+    <EntryPage opened={stored ?? blankEntry(id, clock)} />
   ) : (
     <Screen title={t('diary.editor.title')} onBack={navigation.goBack}>
       {error ? <FailureBanner error={error} /> : <Loading />}

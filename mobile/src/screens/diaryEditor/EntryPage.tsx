@@ -16,14 +16,14 @@ import { useFormat } from '../../providers/FormatProvider';
 import { useServices } from '../../providers/ServicesProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { createEntryEditor } from '../../store/diary/entryEditor';
-import { Banner, Card, IconButton, Screen, Text } from '../../ui';
+import { Banner, Card, Hint, IconButton, Screen, Text } from '../../ui';
 import { AttachBar } from './AttachBar';
-import { ClipList } from './ClipList';
+import { ClipList } from './clips/ClipList';
+import { RecordingPanel } from './clips/RecordingPanel';
+import { useRecorder } from './clips/useRecorder';
 import { EntryFields } from './EntryFields';
-import { PhotoGrid } from './PhotoGrid';
-import { RecordingPanel } from './RecordingPanel';
+import { PhotoGrid } from './photos/PhotoGrid';
 import { useAutosave } from './useAutosave';
-import { useRecorder } from './useRecorder';
 import { useRemovals } from './useRemovals';
 
 export function EntryPage({ opened }: { opened: DiaryEntry }) {
@@ -46,9 +46,9 @@ export function EntryPage({ opened }: { opened: DiaryEntry }) {
 
   const actions = (
     <>
-      <Text variant="caption" color="muted">
+      <Hint>
         {t(`diary.editor.${entry === saved ? 'saved' : unsavedStatus}`)}
-      </Text>
+      </Hint>
       <IconButton
         glyph={Trash}
         color="danger"

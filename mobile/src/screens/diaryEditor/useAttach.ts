@@ -9,7 +9,7 @@ import type { Sensor } from '../../services/media/permissions';
 import type { PhotoSource } from '../../services/media/photoPicker';
 import { keepAttachment } from '../../store/diary/attachmentActions';
 import type { EntryEditor } from '../../store/diary/entryEditor';
-import type { Recorder } from './useRecorder';
+import type { Recorder } from './clips/useRecorder';
 
 /** The three ways to attach something, each behind the permission it needs. */
 export function useAttach(editor: EntryEditor, recorder: Recorder) {

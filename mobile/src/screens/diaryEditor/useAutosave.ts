@@ -6,7 +6,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useUnsavedInput } from '../../providers/UnsavedInputProvider';
 import type { EntryEditor } from '../../store/diary/entryEditor';
-import type { Recorder } from './useRecorder';
+import type { Recorder } from './clips/useRecorder';
 
 const SAVE_EVERY_MS = 500;
 

@@ -3,7 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import type { Attachment } from '@shiftworth/records';
 import { space } from '@shiftworth/theme';
-import { Button, FullPage, IconButton, Row, useBottomInset } from '../../ui';
+import {
+  Button,
+  Column,
+  FullPage,
+  IconButton,
+  Row,
+  useBottomInset,
+} from '../../../ui';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface Props {
@@ -45,11 +52,13 @@ export function PhotoViewer({ photos, photo, onShow, onRemove }: Props) {
           onPress={() => turn(-1)}
         />
         {onRemove && (
-          <Button
-            label={t('diary.photos.remove')}
-            look="softDanger"
-            onPress={remove}
-          />
+          <Column grow>
+            <Button
+              label={t('diary.photos.remove')}
+              look="softDanger"
+              onPress={remove}
+            />
+          </Column>
         )}
         <IconButton
           glyph={ChevronRight}

@@ -2,12 +2,12 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { MINUTE, SECOND } from '@shiftworth/pay';
 import { LIMITS } from '@shiftworth/records';
-import { useAppState } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
-import { Failure } from '../../i18n/Failure';
-import { useServices } from '../../providers/ServicesProvider';
-import { keepAttachment } from '../../store/diary/attachmentActions';
-import type { EntryEditor } from '../../store/diary/entryEditor';
+import { useAppState } from '../../../hooks/useAppState';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { Failure } from '../../../i18n/Failure';
+import { useServices } from '../../../providers/ServicesProvider';
+import { keepAttachment } from '../../../store/diary/attachmentActions';
+import type { EntryEditor } from '../../../store/diary/entryEditor';
 
 export const LONGEST_CLIP_MS = LIMITS.clipMinutes * MINUTE;
 

@@ -9,8 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Attachment } from '@shiftworth/records';
-import { useAttachmentUri } from '../../hooks/useAttachmentUri';
-import { Loading, Notice } from '../../ui';
+import { useAttachmentUri } from '../../../hooks/useAttachmentUri';
+import { Loading, Notice } from '../../../ui';
 
 const MAX_ZOOM = 5;
 const SWIPE_DISTANCE = 60;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { MINUTE, SECOND } from '@shiftworth/pay';
-import { Column, Meter, Row, Text } from '../../ui';
+import { Column, Hint, Meter, Row, Text } from '../../../ui';
 
 interface Props {
   label: string;
@@ -14,12 +14,12 @@ export function ClipProgress({ label, positionMs, lengthMs }: Props) {
     <Column gap="xs" grow>
       <Row spread wrap>
         <Text variant="label">{label}</Text>
-        <Text variant="caption" color="muted" tabular>
+        <Hint tabular>
           {t('diary.clips.progress', {
             position: minutesAndSeconds(positionMs),
             length: minutesAndSeconds(lengthMs),
           })}
-        </Text>
+        </Hint>
       </Row>
       <Meter label={label} share={positionMs / Math.max(lengthMs, 1)} />
     </Column>

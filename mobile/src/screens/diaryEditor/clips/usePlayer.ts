@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useAppState } from '../../hooks/useAppState';
-import { useAttempt } from '../../hooks/useAttempt';
-import { Failure } from '../../i18n/Failure';
-import { useServices } from '../../providers/ServicesProvider';
+import { useAppState } from '../../../hooks/useAppState';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { Failure } from '../../../i18n/Failure';
+import { useServices } from '../../../providers/ServicesProvider';
 
 export interface Playback {
   clipId: string;

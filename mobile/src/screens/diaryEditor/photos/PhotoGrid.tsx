@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { LIMITS, type Attachment } from '@shiftworth/records';
 import { space } from '@shiftworth/theme';
-import { PhotoThumbnail } from '../../components/PhotoThumbnail';
-import { Section, Touchable } from '../../ui';
+import { PhotoThumbnail } from '../../../components/PhotoThumbnail';
+import { Section, Touchable } from '../../../ui';
 import { PhotoViewer } from './PhotoViewer';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Attachment } from '@shiftworth/records';
-import { Section } from '../../ui';
+import { Section } from '../../../ui';
 import { ClipRow } from './ClipRow';
 import { usePlayer } from './usePlayer';
 

@@ -1,7 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Icon, Row } from '../../ui';
+import { Button, Card, Icon, Row } from '../../../ui';
 import { ClipProgress } from './ClipProgress';
 import { LONGEST_CLIP_MS, type Recorder } from './useRecorder';
 

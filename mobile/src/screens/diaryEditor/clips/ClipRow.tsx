@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { SECOND } from '@shiftworth/pay';
 import type { Attachment } from '@shiftworth/records';
 import { space } from '@shiftworth/theme';
-import { useAttachmentUri } from '../../hooks/useAttachmentUri';
-import { Card, IconButton, Row, Text } from '../../ui';
+import { useAttachmentUri } from '../../../hooks/useAttachmentUri';
+import { Card, Hint, IconButton, Row } from '../../../ui';
 import { ClipProgress } from './ClipProgress';
 import type { Playback } from './usePlayer';
 
@@ -45,9 +45,9 @@ export function ClipRow({
           onPress={() => uri && onToggle(uri)}
         />
         {uri === null ? (
-          <Text variant="caption" color="muted">
+          <Hint>
             {t(clip.remoteKey ? 'diary.clips.inCloud' : 'diary.clips.missing')}
-          </Text>
+          </Hint>
         ) : (
           <ClipProgress
             label={t('diary.clips.name', { number })}
