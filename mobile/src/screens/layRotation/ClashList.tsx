@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { localDateOf } from '@shiftworth/pay';
+import { dateOfShift } from '@shiftworth/pay';
 import type { Shift } from '@shiftworth/records';
 import type { Clash } from '@shiftworth/reports';
 import { useFormat } from '../../providers/FormatProvider';
@@ -10,8 +10,7 @@ const MOST_LISTED = 31;
 export function ClashList({ clashes }: { clashes: Clash[] }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const dayOf = ({ start, zone }: Shift) =>
-    format.day(localDateOf(start, zone));
+  const dayOf = (shift: Shift) => format.day(dateOfShift(shift));
   const unlisted = clashes.length - MOST_LISTED;
   return (
     <Section title={t('rota.lay.clashes')}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addDays, isWithin, localDateOf, periodOf } from '@shiftworth/pay';
+import { addDays, dateOfShift, isWithin, periodOf } from '@shiftworth/pay';
 import type { DateRange, Shift, Template } from '@shiftworth/records';
 import type { Clash } from '@shiftworth/reports';
 import { MonthGrid } from '../../components/calendar/MonthGrid';
@@ -34,9 +34,7 @@ export function Preview({ range, shifts, clashes, templates }: Props) {
     to: month.to < range.to ? month.to : range.to,
   };
   const planned = useMeasuredPlans(
-    shifts.filter(({ start, zone }) =>
-      isWithin(localDateOf(start, zone), days),
-    ),
+    shifts.filter(shift => isWithin(dateOfShift(shift), days)),
   );
   const entries = useCalendarEntries([], planned, templates);
   return (
@@ -57,9 +55,7 @@ export function Preview({ range, shifts, clashes, templates }: Props) {
       <MonthGrid
         days={days}
         entries={entries}
-        clashDates={clashes.map(({ shift }) =>
-          localDateOf(shift.start, shift.zone),
-        )}
+        clashDates={clashes.map(({ shift }) => dateOfShift(shift))}
       />
     </Column>
   );

@@ -4,10 +4,10 @@ import {
   Banner,
   Button,
   ChoiceRow,
+  Hint,
   ListCard,
   Loading,
   Screen,
-  Text,
 } from '../../ui';
 import { PremiumFeatures } from './PremiumFeatures';
 import { useCheckout } from './useCheckout';
@@ -40,9 +40,9 @@ export function PremiumOffer({
       <FailureBanner error={checkout.error} />
       {/* The plans can be scrolled out of sight, and Buy must never show without its price. */}
       {chosen && (
-        <Text variant="caption" color="muted" centered>
+        <Hint centered>
           {t(`premium.prices.${chosen.period}`, { price: chosen.price })}
-        </Text>
+        </Hint>
       )}
       <Button
         label={t('premium.buy')}
@@ -64,9 +64,7 @@ export function PremiumOffer({
     <Screen title={t('premium.title')} onBack={onBack} footer={footer}>
       <PremiumFeatures />
       {isOnline && <Offerings shop={shop} />}
-      <Text variant="caption" color="muted" centered>
-        {t('premium.alwaysFree')}
-      </Text>
+      <Hint centered>{t('premium.alwaysFree')}</Hint>
     </Screen>
   );
 }

@@ -2,12 +2,12 @@ import { Suspense, useState } from 'react';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
-import { FailureBanner } from '../../components/FailureBanner';
+import { TaskButton } from '../../components/TaskButton';
 import { useShareFile } from '../../hooks/useShareFile';
 import { useTask } from '../../hooks/useTask';
 import type { AppRoutes } from '../../navigation/routes';
 import { useServices } from '../../providers/ServicesProvider';
-import { Button, Loading, Notice, Screen } from '../../ui';
+import { Loading, Notice, Screen } from '../../ui';
 
 export function PdfPreviewScreen({
   navigation,
@@ -25,14 +25,12 @@ export function PdfPreviewScreen({
       onBack={navigation.goBack}
       scroll={false}
       footer={
-        <>
-          <FailureBanner error={task.error} />
-          <Button
-            glyph={Share}
-            label={t('report.share')}
-            onPress={() => task.run(() => shareFile(uri))}
-          />
-        </>
+        <TaskButton
+          task={task}
+          glyph={Share}
+          label={t('report.share')}
+          onPress={() => task.run(() => shareFile(uri))}
+        />
       }
     >
       {hasFailed ? (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { APP_VERSION } from '../../config/appVersion';
-import { Card, Column, Screen, Text } from '../../ui';
+import { Card, Column, Hint, Screen, Text } from '../../ui';
 
 const TOPICS = [
   'onPhone',
@@ -26,9 +26,9 @@ export function PrivacyScreen() {
           </Column>
         </Card>
       ))}
-      <Text variant="caption" color="muted" centered>
+      <Hint centered>
         {t('settings.privacy.version', { version: APP_VERSION })}
-      </Text>
+      </Hint>
     </Screen>
   );
 }

@@ -9,12 +9,12 @@ import { useToday } from '../../hooks/useNow';
 import { useSettings } from '../../hooks/useSettings';
 import {
   Column,
+  Hint,
   IconButton,
   ListCard,
   ListRow,
   Row,
   Section,
-  Text,
 } from '../../ui';
 
 export function RotationSection({ rotations }: { rotations: Rotation[] }) {
@@ -22,9 +22,9 @@ export function RotationSection({ rotations }: { rotations: Rotation[] }) {
   const navigation = useNavigation();
   return (
     <Section title={t('rota.rotations.title')}>
-      <Text variant="caption" color="muted">
+      <Hint>
         {t(`rota.rotations.${rotations.length > 0 ? 'hint' : 'noneHint'}`)}
-      </Text>
+      </Hint>
       <ListCard>
         {rotations.map(rotation => (
           <RotationRow key={rotation.id} rotation={rotation} />

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import type { Job, Template } from '@shiftworth/records';
+import { jobOf, type Job, type Template } from '@shiftworth/records';
 import { timeAfter } from '@shiftworth/reports';
 import { useSlot } from '../../hooks/useSlot';
 import { useFormat } from '../../providers/FormatProvider';
 import { jobsSlot } from '../../store/slots';
-import { Dot, ListCard, ListRow, Section, Text } from '../../ui';
+import { Dot, Hint, ListCard, ListRow, Section } from '../../ui';
 import { StarterTemplatesButton } from './StarterTemplatesButton';
 
 interface Props {
@@ -19,9 +19,7 @@ export function TemplateSection({ templates, activeJob }: Props) {
   const navigation = useNavigation();
   return (
     <Section title={t('rota.templates.title')}>
-      <Text variant="caption" color="muted">
-        {t('rota.templates.hint')}
-      </Text>
+      <Hint>{t('rota.templates.hint')}</Hint>
       {templates.length === 0 && <StarterTemplatesButton job={activeJob} />}
       <ListCard>
         {templates.map(template => (
@@ -41,7 +39,7 @@ function TemplateRow({ template }: { template: Template }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { name, jobId, start, lengthMin } = template;
-  const job = useSlot(jobsSlot).find(({ id }) => id === jobId);
+  const job = jobOf(useSlot(jobsSlot), jobId);
   const times = `${format.time(start)} – ${format.time(timeAfter(start, lengthMin))}`;
   return (
     <ListRow

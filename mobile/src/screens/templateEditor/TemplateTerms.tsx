@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SHIFT_TYPES, type Template } from '@shiftworth/records';
+import { jobOf, SHIFT_TYPES, type Template } from '@shiftworth/records';
 import { plannedRateId } from '@shiftworth/reports';
 import { RateField } from '../../components/RateField';
 import { useCurrentJobs } from '../../hooks/useActiveJob';
@@ -18,10 +18,10 @@ export function TemplateTerms() {
   const { control } = useFormContext<Template>();
   const jobId = useField(control, 'jobId');
   const rateId = useField(control, 'rateId');
-  const job = jobs.find(({ id }) => id === jobId.value);
+  const job = jobOf(jobs, jobId.value);
 
   function changeJob(chosenId: string) {
-    const chosen = jobs.find(({ id }) => id === chosenId);
+    const chosen = jobOf(jobs, chosenId);
     if (chosen && chosen !== job) {
       jobId.onChange(chosen.id);
       rateId.onChange(chosen.defaultRateId);
