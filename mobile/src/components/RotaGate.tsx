@@ -1,8 +1,9 @@
-import { useReducer, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '@shiftworth/records';
 import { useActiveJob } from '../hooks/useActiveJob';
+import { useRetry } from '../hooks/useRetry';
 import { useRota, type Rota } from '../hooks/useRota';
 import { Screen } from '../ui';
 import { Loaded } from './Loaded';
@@ -14,7 +15,7 @@ interface Props {
 
 /** Draws a rota screen once the rota is read and there is a job to plan for. */
 export function RotaGate(props: Props) {
-  const [tries, retry] = useReducer(count => count + 1, 0);
+  const [tries, retry] = useRetry();
   return <Attempt key={tries} {...props} onRetry={retry} />;
 }
 
