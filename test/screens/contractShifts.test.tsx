@@ -1,12 +1,10 @@
-import { screen } from '@testing-library/react-native';
 import { HOUR, MINUTE } from '@shiftworth/pay';
 import { aJob, aShift } from '../builders';
 import { choose, fill, tap } from '../support';
+import { expectLabel } from './expectations';
 import { launchWith } from './journeys';
 
 const withRules = rules => launchWith({ jobs: [aJob({ rules })] });
-const expectLabel = label =>
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 
 test('a break marked as paid keeps earning', async () => {
   const phone = await launchWith();

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { HOUR } from '@shiftworth/pay';
 import { aJob, aShift } from '../builders';
 import { choose, fill, tap } from '../support';
+import { editJob } from './jobSteps';
 import { launchWith } from './journeys';
 
 const inCharge = {
@@ -15,14 +16,7 @@ const WORKED_IN_CHARGE = {
   shifts: [aShift({ date: '2026-03-16', rateId: 'charge' })],
 };
 
-async function editJob() {
-  await tap('Settings');
-  await tap('Jobs and rates');
-  await tap('Warehouse');
-}
-
 test('a free user who adds a second rate meets the paywall', async () => {
-  await launchWith();
   await editJob();
   await tap('Add an extra rate');
   expect(
@@ -31,8 +25,7 @@ test('a free user who adds a second rate meets the paywall', async () => {
 });
 
 test('an added rate can be chosen on Today', async () => {
-  const phone = await launchWith({ premium: true });
-  await editJob();
+  const phone = await editJob({ premium: true });
   await tap('Add an extra rate');
   await fill('Rate name', 'In charge');
   await fill('Rate amount', '30');
@@ -54,8 +47,7 @@ test('the editor prices a shift at the chosen rate', async () => {
 });
 
 test('removing a rate reprices nothing', async () => {
-  const phone = await launchWith({ ...WORKED_IN_CHARGE, premium: true });
-  await editJob();
+  const phone = await editJob({ ...WORKED_IN_CHARGE, premium: true });
   await tap('Remove rate');
   await tap('Save');
   await phone.relaunch();

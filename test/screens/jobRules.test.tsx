@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { HOUR } from '@shiftworth/pay';
 import { aJob, daysOf } from '../builders';
 import { choose, createPhone, fill, pick, tap } from '../support';
-import { launchWith, setUpJob } from './journeys';
+import { backToToday, editJob } from './jobSteps';
+import { setUpJob } from './journeys';
 
 const MONDAY_WORKED = { now: '2026-03-02T18:00:00Z', shifts: daysOf([8]) };
 
 async function openRules(group, options?) {
-  await launchWith(options);
-  await tap('Settings');
-  await tap('Jobs and rates');
-  await tap('Warehouse');
+  await editJob(options);
   await tap(group);
 }
 
@@ -118,8 +116,7 @@ test('a holiday date pays without asking from when', async () => {
   await pick('Add a date', '2026-03-02');
   await tap('Done');
   await tap('Save');
-  await tap('Back');
-  await tap('Today');
+  await backToToday();
   expect(screen.getByLabelText('This week, £240.00, 8 h')).toBeOnTheScreen();
 });
 

@@ -3,27 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { HOUR } from '@shiftworth/pay';
 import { aJob, daysOf } from '../builders';
 import { fill, pick, tap } from '../support';
+import { backToToday, editJob, openJobs } from './jobSteps';
 import { launchWith } from './journeys';
 
 // Wednesday evening, after 8 h on each of three days.
 const THREE_DAYS = { now: '2026-03-04T18:00:00Z', shifts: daysOf([8, 8, 8]) };
-
-async function openJobs() {
-  await tap('Settings');
-  await tap('Jobs and rates');
-}
-
-async function editJob(options) {
-  const phone = await launchWith(options);
-  await openJobs();
-  await tap('Warehouse');
-  return phone;
-}
-
-async function backToToday() {
-  await tap('Back');
-  await tap('Today');
-}
 
 describe('a rise from 20 to 25', () => {
   beforeEach(async () => {

@@ -5,6 +5,7 @@ import { openRecordStore } from '../../mobile/src/store/openRecordStore';
 import { planShifts } from '../../mobile/src/store/planned/plannedActions';
 import { aJob, aShift, at, daysOf } from '../builders';
 import { pick, tap } from '../support';
+import { expectLabel } from './expectations';
 import { phoneWith } from './journeys';
 
 /** It is Monday 16 March, 09:00. */
@@ -20,8 +21,6 @@ async function launchPlanned(planned, options?) {
 
 const TODAY = aShift({ date: '2026-03-16', from: '09:30' });
 const TOMORROW = aShift({ date: '2026-03-17' });
-const expectLabel = label =>
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
 
 test('Today shows the next planned shift', async () => {
   await launchPlanned([TOMORROW, aShift({ date: '2026-03-18' })]);

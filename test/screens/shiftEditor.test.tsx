@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { aJob, aShift } from '../builders';
 import { choose, fill, pick, tap } from '../support';
+import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
 const TODAY = '2026-03-16';
@@ -15,9 +16,6 @@ async function addShift(start: string, end: string, options = {}) {
   return phone;
 }
 
-const expectLabel = label =>
-  expect(screen.getByLabelText(label)).toBeOnTheScreen();
-const expectText = text => expect(screen.getByText(text)).toBeOnTheScreen();
 const expectField = (name, text) =>
   expect(screen.getByRole('button', { name })).toHaveAccessibilityValue({
     text,
@@ -27,6 +25,11 @@ async function expectSaved(todaysPay: string) {
   await tap('Save');
   expectText(SAVED);
   expect(screen.getAllByText(todaysPay)[0]).toBeOnTheScreen();
+}
+
+async function reopen(times: RegExp) {
+  await tap('History');
+  await tap(times);
 }
 
 async function expectRefusal(reason: string) {
@@ -41,6 +44,8 @@ test('check 2: a 30 min break is deducted', async () => {
   expectLabel('Worked, 7 h 30 min');
   expectLabel('Total, £150.00');
   await expectSaved('£150.00');
+  await tap('History');
+  expectLabel('Worked, 7 h 30 min');
 });
 
 test('check 3: ten hours hold two of overtime', async () => {
@@ -49,6 +54,8 @@ test('check 3: ten hours hold two of overtime', async () => {
   expectLabel('Regular, 8 h at £20.00, £160.00');
   expectLabel('Overtime ×1.5, 2 h at £30.00, £60.00');
   await expectSaved('£220.00');
+  await tap('History');
+  expectLabel('Overtime, 2 h');
 });
 
 test('check 4: 20:00 to 02:00 holds four hours of night time', async () => {
@@ -56,6 +63,8 @@ test('check 4: 20:00 to 02:00 holds four hours of night time', async () => {
   expectText('Ends the next day Tue 17 Mar');
   expectLabel('Night time, 4 h');
   await expectSaved('£140.00');
+  await reopen(/20:00 – 02:00/);
+  expectLabel('Night time, 4 h');
 });
 
 test('check 5: an overlapping shift is blocked', async () => {
@@ -129,11 +138,14 @@ test('a note holds 2,000 emoji and no more', async () => {
 test.each([
   ['2025-03-29', 'Worked, 7 h'],
   ['2025-10-25', 'Worked, 9 h'],
-])('23:00 to 07:00 over the clock change of %s', async (date, worked) => {
-  await addShift('23:00', '07:00');
-  await pick('Date', date);
-  expectLabel(worked);
-});
+])(
+  '23:00 to 07:00 over the clock change of %s is "%s"',
+  async (date, worked) => {
+    await addShift('23:00', '07:00');
+    await pick('Date', date);
+    expectLabel(worked);
+  },
+);
 
 test('another job brings its own rates', async () => {
   const rates = [

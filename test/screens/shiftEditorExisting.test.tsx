@@ -49,7 +49,7 @@ test('a shift is edited in the zone it was worked in', async () => {
   expect(screen.getByLabelText('Worked, 7 h')).toBeOnTheScreen();
 });
 
-test('deleting asks first', async () => {
+test('a shift is deleted only once that is confirmed', async () => {
   await openShift(/09:00 – 17:00/, { shifts: [aShift()] });
   await tap('Delete shift');
   await tap('Cancel');
