@@ -6,12 +6,23 @@ export {
   periodOf,
   type PeriodUnit,
 } from './calendar/periods';
+export { lengthOf, type Span } from './calendar/spans';
 export { DAY, HOUR, MINUTE, SECOND } from './calendar/units';
-export { clockTimeOf, instantAt, localDateOf } from './calendar/zones';
+export {
+  clockTimeOf,
+  instantAt,
+  localDateOf,
+  sinceMidnight,
+} from './calendar/zones';
 export { currentRate, type CurrentRate } from './currentRate';
 export { dateOfShift } from './dateOfShift';
 export { mergeLines } from './mergeLines';
-export type { PayLine, PayLineKind } from './payLine';
+export {
+  EXTRA_KINDS,
+  OVERTIME_KINDS,
+  type PayLine,
+  type PayLineKind,
+} from './payLine';
 export { nextPayday, paydayOf } from './payroll/payday';
 export { payPeriodOf } from './payroll/payPeriodOf';
 export { takeHome } from './payroll/takeHome';

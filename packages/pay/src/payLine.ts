@@ -20,6 +20,14 @@ export type PayLineKind =
   | 'bonus'
   | 'mileage';
 
+export const OVERTIME_KINDS = new Set<PayLineKind>([
+  'overtime',
+  'overtimePremium',
+  'doubleTime',
+  'doubleTimePremium',
+]);
+export const EXTRA_KINDS = new Set<PayLineKind>(['tips', 'bonus', 'mileage']);
+
 /** One row of a payslip. With a rate, its amount is always hours × rate. */
 export interface PayLine {
   kind: PayLineKind;

@@ -1,7 +1,7 @@
 import { isAbsence, type LocalDate, type Shift } from '@shiftworth/records';
 import { lengthOf } from './calendar/spans';
 import { MINUTE } from './calendar/units';
-import type { PayLine, PayLineKind } from './payLine';
+import { EXTRA_KINDS, OVERTIME_KINDS, type PayLine } from './payLine';
 import { spansInWindow } from './time/spansInWindow';
 import type { Work } from './time/work';
 
@@ -57,27 +57,19 @@ export function pricedShiftOf(
   };
 }
 
-const OVERTIME_KINDS = new Set<PayLineKind>([
-  'overtime',
-  'overtimePremium',
-  'doubleTime',
-  'doubleTimePremium',
-]);
-const EXTRA_KINDS = new Set<PayLineKind>(['tips', 'bonus', 'mileage']);
-
-export function amountsOf(
+function amountsOf(
   lines: readonly PayLine[],
 ): Pick<PricedShift, 'pay' | 'otPay' | 'extrasPay'> {
   let pay = 0;
   let otPay = 0;
   let extrasPay = 0;
-  for (const { kind, amount } of lines) {
+  lines.forEach(({ kind, amount }) => {
     pay += amount;
     if (OVERTIME_KINDS.has(kind)) {
       otPay += amount;
     } else if (EXTRA_KINDS.has(kind)) {
       extrasPay += amount;
     }
-  }
+  });
   return { pay, otPay, extrasPay };
 }

@@ -12,13 +12,9 @@ export function inForce<T extends Dated>(
   versions: Versions<T>,
   date: LocalDate,
 ): T {
-  let current = versions[0];
-  for (const version of versions) {
-    if (version.from !== null && version.from <= date) {
-      current = version;
-    }
-  }
-  return current;
+  return versions.reduce((current, version) =>
+    version.from !== null && version.from <= date ? version : current,
+  );
 }
 
 /**

@@ -20,13 +20,13 @@ export function without(spans: Span[], cuts: readonly Span[]): Span[] {
 
 function cutOut(spans: Span[], cut: Span): Span[] {
   const left: Span[] = [];
-  for (const { start, end } of spans) {
+  spans.forEach(({ start, end }) => {
     if (start < cut.start) {
       left.push({ start, end: Math.min(end, cut.start) });
     }
     if (cut.end < end) {
       left.push({ start: Math.max(start, cut.end), end });
     }
-  }
+  });
   return left;
 }

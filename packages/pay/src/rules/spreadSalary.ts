@@ -1,7 +1,7 @@
 import { isAbsence, type Job } from '@shiftworth/records';
 import { MINUTE } from '../calendar/units';
 import { flatLine } from '../payLine';
-import { amountsOf, type PricedShift } from '../pricedShift';
+import type { PricedShift } from '../pricedShift';
 import { sumOf } from '../sumOf';
 import { periodSalaryOf, salaryKeyOf } from './salaryPeriod';
 
@@ -42,7 +42,7 @@ function shareOut({ salary, shifts }: SalaryPeriod): PricedShift[] {
       flatLine(kind, paidMin * MINUTE, salary * share),
       ...priced.lines.filter(line => line.kind !== kind),
     ];
-    return { ...priced, pay: amountsOf(lines).pay, lines };
+    return { ...priced, pay: sumOf(lines, line => line.amount), lines };
   });
 }
 

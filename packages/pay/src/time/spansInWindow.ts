@@ -27,26 +27,24 @@ export function hoursBetween(from: ClockTime, to: ClockTime): Span[] {
   return hours.filter(span => span.start < span.end);
 }
 
-/** The clock readings inside a window, each judged by its own date and time. */
+/** The clock readings inside a window, in any order, each judged by its own date and time. */
 export function spansInWindow(
   readings: readonly Span[],
   { hours, opensOn }: TimeWindow,
 ): Span[] {
   const parts: Span[] = [];
-  for (const { start, end } of readings) {
-    for (let day = Math.floor(start / DAY); day * DAY < end; day++) {
-      const midnight = day * DAY;
-      const from = start - midnight;
-      const to = end - midnight;
-      hours.forEach(open => {
-        if (open.start < to && from < open.end && opensOn(day)) {
+  readings.forEach(({ start, end }) => {
+    hours.forEach(open => {
+      const firstDay = Math.floor((start - open.end) / DAY) + 1;
+      for (let day = firstDay; day * DAY + open.start < end; day++) {
+        if (opensOn(day)) {
           parts.push({
-            start: open.start < from ? start : midnight + open.start,
-            end: to < open.end ? end : midnight + open.end,
+            start: Math.max(start, day * DAY + open.start),
+            end: Math.min(end, day * DAY + open.end),
           });
         }
-      });
-    }
-  }
+      }
+    });
+  });
   return parts;
 }
