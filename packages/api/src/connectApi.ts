@@ -16,7 +16,7 @@ const refusalSchema = z.object({
   message: z.string(),
 });
 
-export interface Caller {
+interface Caller {
   idToken(): Promise<string>;
   /** The server no longer accepts this sign-in. */
   onRejected(): Promise<void>;

@@ -19,7 +19,7 @@ const extraRateSchema = z.object({
   amount: amountSchema,
 });
 
-export type RateForm = z.infer<typeof extraRateSchema>;
+type RateForm = z.infer<typeof extraRateSchema>;
 
 /** Zod would otherwise skip the check for as long as any field, such as the rate, is empty. */
 function beside(field: keyof PayRules, error: string) {

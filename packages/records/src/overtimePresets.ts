@@ -1,5 +1,5 @@
 import type { LocalDate } from './fields';
-import type { PayRules } from './payRules';
+import { paysDoubleTime, type PayRules } from './payRules';
 
 type OvertimeRules = Pick<
   PayRules,
@@ -88,13 +88,12 @@ export function presetOf(rules: OvertimeRules): OvertimePreset | undefined {
 }
 
 function haveSameTerms(a: OvertimeRules, b: OvertimeRules): boolean {
-  const hasDoubleTime = a.doubleTimeThresholdMin !== null || a.seventhDay;
   return (
     a.dailyOtThresholdMin === b.dailyOtThresholdMin &&
     a.weeklyOtThresholdMin === b.weeklyOtThresholdMin &&
     a.otMultiplier === b.otMultiplier &&
     a.doubleTimeThresholdMin === b.doubleTimeThresholdMin &&
-    (!hasDoubleTime || a.doubleTimeMultiplier === b.doubleTimeMultiplier) &&
+    (!paysDoubleTime(a) || a.doubleTimeMultiplier === b.doubleTimeMultiplier) &&
     a.seventhDay === b.seventhDay &&
     a.overtimePeriod?.days === b.overtimePeriod?.days &&
     a.overtimeBase === b.overtimeBase

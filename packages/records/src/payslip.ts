@@ -22,7 +22,6 @@ export const payslipCheckSchema = payslipFiguresSchema.extend({
   settledAmount: z.number().min(0),
 });
 
-export type PayslipFigures = z.infer<typeof payslipFiguresSchema>;
 export type PayslipCheck = z.infer<typeof payslipCheckSchema>;
 
 /** The minutes in `37.5`, `37,5` or `37:30` hours, or NaN. */

@@ -35,28 +35,9 @@ export const templateSchema = z
   })
   .superRefine(({ lengthMin, breaks }, context) => {
     breaks.forEach((pause, index) => {
-      const path = ['breaks', index];
-      if (pause.lengthMin < 1) {
-        context.addIssue({
-          code: 'custom',
-          path,
-          message: 'breakEndNotAfterStart',
-        });
-      } else if (endOf(pause) > lengthMin) {
-        context.addIssue({
-          code: 'custom',
-          path,
-          message: 'breakOutsideShift',
-        });
-      } else if (
-        breaks
-          .slice(0, index)
-          .some(
-            other =>
-              other.afterMin < endOf(pause) && pause.afterMin < endOf(other),
-          )
-      ) {
-        context.addIssue({ code: 'custom', path, message: 'breaksOverlap' });
+      const message = breakProblemOf(pause, breaks.slice(0, index), lengthMin);
+      if (message) {
+        context.addIssue({ code: 'custom', path: ['breaks', index], message });
       }
     });
   });
@@ -79,6 +60,23 @@ export type Rotation = z.infer<typeof rotationSchema>;
 
 export function hasWorkingDay(days: (string | null)[]): boolean {
   return days.some(day => day !== null);
+}
+
+function breakProblemOf(
+  pause: TemplateBreak,
+  others: TemplateBreak[],
+  shiftMin: number,
+): string | undefined {
+  if (pause.lengthMin < 1) {
+    return 'breakEndNotAfterStart';
+  }
+  if (endOf(pause) > shiftMin) {
+    return 'breakOutsideShift';
+  }
+  const overlaps = others.some(
+    other => other.afterMin < endOf(pause) && pause.afterMin < endOf(other),
+  );
+  return overlaps ? 'breaksOverlap' : undefined;
 }
 
 function endOf({ afterMin, lengthMin }: TemplateBreak): number {

@@ -10,7 +10,7 @@ import {
 /** The types that Today can clock. Leave and sickness are entered in the editor. */
 export const WORK_TYPES = ['normal', 'night', 'oncall', 'h24'] as const;
 export const SHIFT_TYPES = [...WORK_TYPES, 'leave', 'sick'] as const;
-export type ShiftType = (typeof SHIFT_TYPES)[number];
+type ShiftType = (typeof SHIFT_TYPES)[number];
 
 const breakSchema = z.object({
   id: idSchema,

@@ -1,10 +1,12 @@
 import {
+  EXTRA_KINDS,
   mergeLines,
+  OVERTIME_KINDS,
+  sumOf,
   type PayLine,
   type PayLineKind,
   type PricedShift,
 } from '@shiftworth/pay';
-import { amountOf } from './amountOf';
 import { overtimeExtraOf } from './overtimeExtraOf';
 
 /** Something that is worth just what a payslip lacks. */
@@ -15,11 +17,8 @@ export type Cause =
   /** Any one of these. */
   | { type: 'shift'; shifts: PricedShift[] };
 
-const FAMILIES: PayLineKind[][] = [
-  ['overtime', 'overtimePremium', 'doubleTime', 'doubleTimePremium'],
-  ['night', 'premium'],
-  ['tips', 'bonus', 'mileage'],
-];
+const PREMIUM_KINDS = new Set<PayLineKind>(['night', 'premium']);
+const FAMILIES = [OVERTIME_KINDS, PREMIUM_KINDS, EXTRA_KINDS];
 
 export function causesOf(
   shifts: readonly PricedShift[],
@@ -59,7 +58,7 @@ function lineCauses(
       lines.filter(line => line.kind === kind && line.name === name),
     ),
     ...lines.map(({ kind }) => lines.filter(line => line.kind === kind)),
-    ...FAMILIES.map(kinds => lines.filter(({ kind }) => kinds.includes(kind))),
-  ].find(related => equalsGap(amountOf(related)));
+    ...FAMILIES.map(kinds => lines.filter(({ kind }) => kinds.has(kind))),
+  ].find(related => equalsGap(sumOf(related, line => line.amount)));
   return group ? [{ type: 'lines', lines: group }] : [];
 }

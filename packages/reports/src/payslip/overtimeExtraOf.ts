@@ -1,5 +1,4 @@
-import { totalsOf, type PricedShift } from '@shiftworth/pay';
-import { amountOf } from './amountOf';
+import { sumOf, totalsOf, type PricedShift } from '@shiftworth/pay';
 
 /** What is lost when overtime is paid at the normal rate. */
 export function overtimeExtraOf(shifts: readonly PricedShift[]): number {
@@ -13,7 +12,7 @@ export function overtimeExtraOf(shifts: readonly PricedShift[]): number {
     if (rate !== undefined) {
       normalRates.set(shift.rateId, rate);
     }
-    atNormalRate += amountOf(
+    atNormalRate += sumOf(
       lines.filter(({ kind }) => kind === 'overtime' || kind === 'doubleTime'),
       ({ minutes, amount, multiplier }) =>
         rate === undefined ? amount / (multiplier ?? 1) : (rate * minutes) / 60,

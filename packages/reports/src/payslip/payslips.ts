@@ -3,6 +3,7 @@ import {
   mergeLines,
   paydayOf,
   payPeriodOf,
+  sumOf,
   totalsOf,
   type PayLine,
   type PricedShift,
@@ -68,7 +69,7 @@ export function payslipsOf(today: LocalDate, sources: Sources): Payslip[] {
 }
 
 export function totalOwed(payslips: readonly Payslip[]): number {
-  return payslips.reduce((sum, { verdict }) => sum + (verdict?.owed ?? 0), 0);
+  return sumOf(payslips, ({ verdict }) => verdict?.owed ?? 0);
 }
 
 function payslipFor(

@@ -1,10 +1,10 @@
 import {
   mergeLines,
   roundMoney,
+  sumOf,
   type PayLine,
   type PricedShift,
 } from '@shiftworth/pay';
-import { amountOf } from './amountOf';
 
 const HOUR_DIGITS = 2;
 
@@ -16,7 +16,7 @@ export function roundingAllowance(
   const lines = shifts.flatMap(shift => shift.lines);
   const aCentALine = mergeLines(shifts).length / 10 ** digits;
   return roundMoney(
-    aCentALine + amountOf(lines, line => driftOf(line, digits)),
+    aCentALine + sumOf(lines, line => driftOf(line, digits)),
     digits,
   );
 }

@@ -3,6 +3,7 @@ import {
   choosableRates,
   inForce,
   isAbsence,
+  jobOf,
   LIMITS,
   withAutomaticBreak,
   type FinishedShift,
@@ -61,7 +62,7 @@ export function shiftFromTemplate(
   { jobs, zone, isPremium, newId }: Planner,
 ): FinishedShift {
   const { jobId, type, lengthMin } = template;
-  const job = jobs.find(({ id }) => id === jobId);
+  const job = jobOf(jobs, jobId);
   if (!job) {
     throw new Error(`Template ${template.id} has no job`);
   }

@@ -5,6 +5,7 @@ import {
   instantAt,
   localDateOf,
   MINUTE,
+  sinceMidnight,
 } from '@shiftworth/pay';
 import type { ClockTime, Instant, LocalDate } from '@shiftworth/records';
 
@@ -43,5 +44,5 @@ export function wallMinutesBetween(
 }
 
 function minuteOfDay(time: ClockTime): number {
-  return instantAt('1970-01-01', time, 'UTC') / MINUTE;
+  return sinceMidnight(time) / MINUTE;
 }

@@ -1,6 +1,6 @@
 import {
+  dateOfShift,
   isWithin,
-  localDateOf,
   periodOf,
   priceShifts,
   totalsOf,
@@ -59,8 +59,7 @@ export function forecastMonth(
     basis: basisOf(outlooks.flatMap(({ pattern }) => pattern ?? [])),
     plannedCount: outlooks
       .flatMap(({ plans }) => plans)
-      .filter(({ start, zone }) => isWithin(localDateOf(start, zone), month))
-      .length,
+      .filter(plan => isWithin(dateOfShift(plan), month)).length,
     jobsWithoutPattern: outlooks
       .filter(({ pattern, plans }) => !pattern && plans.length === 0)
       .map(({ job }) => job),

@@ -2,6 +2,7 @@ import {
   clockTimeOf,
   DAY,
   MINUTE,
+  sumOf,
   totalsOf,
   weekdayOf,
   type PricedShift,
@@ -39,8 +40,8 @@ export function habitsOf(shifts: readonly PricedShift[]): Habits | null {
 
 function averageStartOf(priced: readonly PricedShift[]): ClockTime | null {
   const angles = priced.map(({ shift }) => startAngleOf(shift));
-  const x = angles.reduce((sum, angle) => sum + Math.cos(angle), 0);
-  const y = angles.reduce((sum, angle) => sum + Math.sin(angle), 0);
+  const x = sumOf(angles, Math.cos);
+  const y = sumOf(angles, Math.sin);
   if (Math.hypot(x, y) / angles.length < LEAST_CONCENTRATION) {
     return null;
   }

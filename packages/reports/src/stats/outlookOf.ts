@@ -1,7 +1,7 @@
 import {
+  dateOfShift,
   datesIn,
   daysBetween,
-  localDateOf,
   periodOf,
   pricingRange,
 } from '@shiftworth/pay';
@@ -29,8 +29,6 @@ export interface Records {
 const ROTA_REACH_DAYS = 7;
 const FEWEST_IN_A_ROTA = 2;
 
-const dateOf = ({ start, zone }: Shift) => localDateOf(start, zone);
-
 /** A job's shifts that are not earned yet: the open one, the planned ones, and the pattern on other days. */
 export function outlookOf(
   job: Job,
@@ -44,13 +42,13 @@ export function outlookOf(
       ? withOpenShift(plans, openShift, pattern, now)
       : plans;
 
-  const taken = new Set([...own, ...known].map(dateOf));
+  const taken = new Set([...own, ...known].map(dateOfShift));
   // Runs past the month's end, since a weekly salary is shared with the days there.
   const { to } = pricingRange([job], periodOf('month', today, 0));
-  const open = datesIn({ from: today, to }).filter(
+  const freeDates = datesIn({ from: today, to }).filter(
     date => !taken.has(date) && !isInRota(date, plans),
   );
-  const expected = pattern ? expectedShifts(pattern, open) : [];
+  const expected = pattern ? expectedShifts(pattern, freeDates) : [];
   return { job, pattern, plans, shifts: [...known, ...expected] };
 }
 
@@ -59,7 +57,7 @@ function isInRota(date: LocalDate, plans: Shift[]): boolean {
   const nearby = plans.filter(
     plan =>
       !isAbsence(plan.type) &&
-      Math.abs(daysBetween(date, dateOf(plan))) <= ROTA_REACH_DAYS,
+      Math.abs(daysBetween(date, dateOfShift(plan))) <= ROTA_REACH_DAYS,
   );
   return nearby.length >= FEWEST_IN_A_ROTA;
 }

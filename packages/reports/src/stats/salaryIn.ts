@@ -1,5 +1,5 @@
-import type { PricedShift } from '@shiftworth/pay';
-import type { Job } from '@shiftworth/records';
+import { sumOf, type PricedShift } from '@shiftworth/pay';
+import { jobOf, type Job } from '@shiftworth/records';
 import { isSalaryShare } from '../isSalaryShare';
 
 /** The part of the shifts' pay that is a fixed salary. */
@@ -7,10 +7,9 @@ export function salaryIn(
   jobs: readonly Job[],
   priced: readonly PricedShift[],
 ): number {
-  return priced
-    .flatMap(({ shift, date, lines }) => {
-      const job = jobs.find(({ id }) => id === shift.jobId);
-      return lines.filter(line => job && isSalaryShare(line, job, date));
-    })
-    .reduce((sum, { amount }) => sum + amount, 0);
+  const shares = priced.flatMap(({ shift, date, lines }) => {
+    const job = jobOf(jobs, shift.jobId);
+    return lines.filter(line => job && isSalaryShare(line, job, date));
+  });
+  return sumOf(shares, line => line.amount);
 }

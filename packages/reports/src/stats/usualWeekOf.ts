@@ -3,6 +3,7 @@ import {
   daysBetween,
   isWithin,
   priceAsEarned,
+  sumOf,
   totalsOf,
 } from '@shiftworth/pay';
 import {
@@ -39,9 +40,7 @@ export function usualWeekOf(
 ): UsualWeek {
   const { otMultiplier } = inForce(mainJob.rules, today);
   const weeks = jobs.flatMap(job => averageWeekOf(job, finished, today) ?? []);
-  const sum = (figure: 'hours' | 'overtime' | 'pay') =>
-    weeks.reduce((total, week) => total + week[figure], 0);
-  const hours = sum('hours');
+  const hours = sumOf(weeks, week => week.hours);
   if (hours === 0) {
     return {
       ...fullTimeWeekOf(mainJob, today),
@@ -49,8 +48,10 @@ export function usualWeekOf(
       isFromHistory: false,
     };
   }
-  const time = { hours, overtimePercent: (sum('overtime') / hours) * 100 };
-  const rate = sum('pay') / incomeOf({ ...time, rate: 1 }, otMultiplier);
+  const overtime = sumOf(weeks, week => week.overtime);
+  const pay = sumOf(weeks, week => week.pay);
+  const time = { hours, overtimePercent: (overtime / hours) * 100 };
+  const rate = pay / incomeOf({ ...time, rate: 1 }, otMultiplier);
   return { ...time, rate, otMultiplier, isFromHistory: true };
 }
 

@@ -1,4 +1,4 @@
-import { addDays, datesIn, localDateOf } from '@shiftworth/pay';
+import { addDays, dateOfShift, datesIn } from '@shiftworth/pay';
 import type { LocalDate, Shift } from '@shiftworth/records';
 import { recentRange } from './recentRange';
 
@@ -27,7 +27,7 @@ export function workPatternOf(
 ): WorkPattern | null {
   const byDate = new Map<LocalDate, WorkDay>();
   for (const shift of [...finished].sort((a, b) => a.start - b.start)) {
-    const date = localDateOf(shift.start, shift.zone);
+    const date = dateOfShift(shift);
     byDate.set(date, [...(byDate.get(date) ?? []), shift]);
   }
   const from = datesIn(recentRange(today)).find(date => byDate.has(date));

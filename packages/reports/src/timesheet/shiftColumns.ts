@@ -5,7 +5,7 @@ import {
   type PricedShift,
   type Totals,
 } from '@shiftworth/pay';
-import type { Instant, Job } from '@shiftworth/records';
+import { jobOf, type Instant, type Job } from '@shiftworth/records';
 import { baseRateCell } from './baseRateCell';
 import { BLANK, hoursCell, textCell } from './cells';
 import type { ColumnOf } from './payTable';
@@ -18,12 +18,10 @@ export function shiftColumns(
   totals: Totals,
   wording: Wording,
 ): ShiftColumn[] {
-  const jobOf = ({ shift }: PricedShift) =>
-    jobs.find(({ id }) => id === shift.jobId);
   const job: ShiftColumn = {
     label: 'job',
     width: 20,
-    cell: priced => textCell(jobOf(priced)?.name ?? ''),
+    cell: ({ shift }) => textCell(jobOf(jobs, shift.jobId)?.name ?? ''),
   };
   const hours = (
     label: Label,
@@ -63,7 +61,8 @@ export function shiftColumns(
       label: 'rate',
       width: 10,
       isFigure: true,
-      cell: priced => baseRateCell(priced, jobOf(priced), wording),
+      cell: priced =>
+        baseRateCell(priced, jobOf(jobs, priced.shift.jobId), wording),
     },
   ];
 }

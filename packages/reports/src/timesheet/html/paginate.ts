@@ -1,3 +1,5 @@
+import { sumOf } from '@shiftworth/pay';
+
 /** HTML that stays on one page, and its height in pixels. */
 export interface Block {
   html: string;
@@ -14,7 +16,7 @@ export interface TableBlocks {
 export function joinBlocks(blocks: readonly Block[]): Block {
   return {
     html: blocks.map(({ html }) => html).join(''),
-    height: blocks.reduce((sum, { height }) => sum + height, 0),
+    height: sumOf(blocks, ({ height }) => height),
   };
 }
 
