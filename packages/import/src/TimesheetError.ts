@@ -8,7 +8,7 @@ const MESSAGES = {
   empty: 'The file has no rows of shifts.',
 };
 
-export type TimesheetErrorCode = keyof typeof MESSAGES;
+type TimesheetErrorCode = keyof typeof MESSAGES;
 
 /** A refusal of the whole file. */
 export class TimesheetError extends Error {

@@ -1,14 +1,14 @@
-import { localDateOf, MINUTE } from '@shiftworth/pay';
+import { lengthOf, localDateOf, MINUTE } from '@shiftworth/pay';
 import { buildShifts } from './buildShifts';
 import { plainText } from './cells/plainText';
 import { findTable } from './columns/findTable';
 import { guessColumns } from './columns/guessColumns';
 import { layoutOf } from './columns/layoutOf';
 import { mapInTurns } from './mapInTurns';
-import { lengthOf } from './rows/readingsOf';
 import { readRow } from './rows/readRow';
 import { rowTimer } from './rows/rowTimer';
 import { settleDates } from './rows/settleDates';
+import { withoutLoneSlip } from './rows/withoutLoneSlip';
 import { splitRows, type Row } from './splitRows';
 import { TimesheetError } from './TimesheetError';
 import type {
@@ -62,12 +62,9 @@ export async function readTimesheet(
     return { ...dateOf, example: asWritten(dateOf.example, table.rows) };
   }
 
+  const timeRow = rowTimer(written.kept, dateOf, context.zone);
   const timed = sift(
-    await mapInTurns(
-      written.kept,
-      rowTimer(written.kept, dateOf, context.zone),
-      afterPasses(1),
-    ),
+    withoutLoneSlip(await mapInTurns(written.kept, timeRow, afterPasses(1))),
   );
   const { results, jobs } = await buildShifts(
     timed.kept,

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@shiftworth/pay';
+import { DAY, HOUR, MINUTE, SECOND } from '@shiftworth/pay';
 import { parseDecimal } from '@shiftworth/records';
 
 /** What a bare number means in a column of breaks. */
@@ -12,10 +12,13 @@ const WITH_UNITS = new RegExp(
 );
 const NUMBER = /^[\d.,]+$/;
 const MAY_BE_MINUTES = /^\d+[.,](15|20|30?|40|45)$/;
+const A_HALF = new RegExp(` ?1[/⁄]2 ?${HOURS}?$`);
 const SHORTEST_BREAK_MIN = 5;
+const MOST_HOURS = 48;
 
-/** `0:30`, `1h30`, `0,5 h` or `45 min`. */
-function statedLength(text: string): number {
+/** `0:30`, `1h30`, `0,5 h`, `1/2 hr` or `45 min`. */
+function statedLength(written: string): number {
+  const text = written.replace(A_HALF, '.5h');
   const match = text ? (WITH_COLON.exec(text) ?? WITH_UNITS.exec(text)) : null;
   return match
     ? numberIn(match[1]) * HOUR +
@@ -44,12 +47,19 @@ export function durationsIn(text: string): number[] {
     return [statedLength(text)].filter(Number.isFinite);
   }
   const number = numberIn(text);
-  const lengths =
-    number > 48 ? [number * MINUTE, number * SECOND] : [number * HOUR];
-  if (!Number.isInteger(number)) {
-    lengths.push(asHoursAndMinutes(text));
+  const asHours = number <= MOST_HOURS ? [number * HOUR] : [];
+  if (/^\d+$/.test(text)) {
+    return [...asHours, number * MINUTE, number * SECOND];
   }
-  return lengths.filter(Number.isFinite);
+  // Too much for hours, and minutes have no decimals: it is money.
+  if (asHours.length === 0) {
+    return [];
+  }
+  // A spreadsheet keeps a length as a fraction of a day.
+  const asDays = number < 1 ? [number * DAY] : [];
+  return [...asHours, asHoursAndMinutes(text), ...asDays].filter(
+    Number.isFinite,
+  );
 }
 
 /** Every length that a break may mean: `0.30` is 18 minutes or 30. */

@@ -29,8 +29,8 @@ const COLUMN_NAMES: Record<ColumnRole, string[]> = {
     'end, end time, ended, ends, finish, finished, finish time, time finished, stop, stop time, to, until, out, time out, out time, clock out, clocked out, check out, punch out, shift end, departure',
     'endzeit, ende, arbeitsende, bis, gehen, geht',
     'fin, heure de fin, heure fin, depart, heure de depart, sortie',
-    'salida, hora de fin, hora fin, hora de salida, hora salida, hasta',
-    'saida, fim, termino, hora de saida, hora de fim, hora de termino, ate',
+    'salida, hora de fin, hora fin, hora de salida, hora salida, hora de finalizacion, hasta',
+    'saida, fim, termino, hora de saida, hora de fim, hora de termino, hora final, ate',
     'fine, ora fine, ora di fine, uscita, alle',
     'eindtijd, eind, einde, tot',
   ],
@@ -38,8 +38,8 @@ const COLUMN_NAMES: Record<ColumnRole, string[]> = {
     'end date, stop date, finish date, date out, to date',
     'enddatum',
     'date de fin, date fin',
-    'fecha de fin, fecha fin',
-    'data de fim, data fim, data de termino',
+    'fecha de fin, fecha fin, fecha de finalizacion',
+    'data de fim, data fim, data de termino, data final',
     'data di fine, data fine',
     'einddatum',
   ],
@@ -71,8 +71,8 @@ const COLUMN_NAMES: Record<ColumnRole, string[]> = {
     'einde pauze, pauze tot',
   ],
   duration: [
-    'duration rel, net hours, hours worked, worked hours, time worked, worked, paid hours, duration, hours, hrs, total hours, total time',
-    'dauer rel, arbeitszeit, arbeitsstunden, dauer, stunden, std',
+    'duration rel, rel duration, net hours, hours worked, worked hours, time worked, worked, paid hours, duration, hours, hrs, total hours, total time',
+    'dauer rel, rel dauer, arbeitszeit, arbeitsstunden, dauer, stunden, std',
     'heures travaillees, duree, heures, total heures',
     'horas trabajadas, duracion, horas, total horas',
     'horas trabalhadas, duracao, total de horas',
@@ -92,10 +92,10 @@ const COLUMN_NAMES: Record<ColumnRole, string[]> = {
   ],
   rate: [
     'hourly rate, hourly price, hourly pay, hourly wage, pay rate, rate per hour, billable rate, rate',
-    'stundenlohn, stundensatz',
-    'taux horaire, tarif horaire, taux',
-    'tarifa por hora, precio por hora, precio hora, tarifa',
-    'valor hora, valor por hora',
+    'stundenlohn, stundensatz, abrechenbarer tarif, abrechenbarer satz',
+    'taux horaire, tarif horaire, taux facturable, taux',
+    'tarifa por hora, precio por hora, precio hora, tarifa facturable, tarifa',
+    'valor hora, valor por hora, taxa faturavel',
     'paga oraria, tariffa oraria, tariffa',
     'uurloon, uurtarief, tarief',
   ],
@@ -111,7 +111,7 @@ const COLUMN_NAMES: Record<ColumnRole, string[]> = {
   ignore: ['break paid, breaks paid, hours overtime'],
 };
 
-export interface Meaning {
+interface Meaning {
   role: ColumnRole;
   /** Lower is surer. */
   rank: number;
@@ -119,6 +119,13 @@ export interface Meaning {
 
 const UNITS =
   /\(.*\)|\[.*\]|\b(in )?(h|hh|mm|hrs|hours|mins?|minutes|minuten|minutos|decimal)\b/g;
+
+const PART_OF_DAY =
+  /\b(am|pm|morning|afternoon|evening|vormittags?|nachmittags?|matin|apres.midi|soir|manana|manha|tarde|mattina|pomeriggio|ochtend|middag)\b/;
+const OVERTIME =
+  /\b(overtime|ot|uberstunden|heures sup\w*|extras?|straordinari[oe]?|overuren)\b/;
+const SHIFT =
+  /^(shift|shift times?|times?|schicht|zeit|horaires?|horario|turno|orario|dienst|tijd)$/;
 
 const MEANINGS = new Map<string, Meaning>(
   COLUMN_ROLES.flatMap(role =>
@@ -130,9 +137,27 @@ const MEANINGS = new Map<string, Meaning>(
 
 export function meaningOf(heading: string): Meaning | undefined {
   const text = plainText(heading);
-  return [text, text.replace(/\(.*\)/, ''), text.replace(UNITS, '')]
+  const meaning = [text, text.replace(/\(.*\)/, ''), text.replace(UNITS, '')]
     .map(name => MEANINGS.get(lettersOf(name)))
     .find(Boolean);
+  return meaning ?? halfDayMeaningOf(text);
+}
+
+/** "AM In" is a start like any other, but "AM Hours" are not the row's hours. */
+function halfDayMeaningOf(text: string): Meaning | undefined {
+  const meaning = MEANINGS.get(lettersOf(text.replace(PART_OF_DAY, '')));
+  return meaning?.role === 'start' || meaning?.role === 'end'
+    ? meaning
+    : undefined;
+}
+
+export function namesOvertime(heading: string): boolean {
+  return OVERTIME.test(plainText(heading));
+}
+
+/** Such a column may hold both of a shift's times, or only its name. */
+export function namesShift(heading: string): boolean {
+  return SHIFT.test(plainText(heading));
 }
 
 function lettersOf(text: string): string {

@@ -1,6 +1,6 @@
 import { kindOf, type CellKind } from '../cells/kindOf';
 import type { Column, ColumnRole } from '../types';
-import { meaningOf } from './columnNames';
+import { meaningOf, namesShift } from './columnNames';
 import type { Table } from './findTable';
 
 interface Candidate extends Column {
@@ -39,11 +39,22 @@ export function guessColumns(
   if (isComplete(named)) {
     return result(named, !hasUnreadPair(named));
   }
-  const layout = named.flatMap(({ kind }) => kind ?? []).join(' ');
-  return result(
-    completedByValues(named),
-    table.headings.length === 0 && PLAIN_LAYOUTS.includes(layout),
+  const completed = completedByValues(named);
+  const isPlain =
+    table.headings.length === 0
+      ? hasPlainLayout(named)
+      : completed.some(holdsWholeShift);
+  return result(completed, isPlain && isComplete(completed));
+}
+
+function hasPlainLayout(columns: Candidate[]): boolean {
+  return PLAIN_LAYOUTS.includes(
+    columns.flatMap(({ kind }) => kind ?? []).join(' '),
   );
+}
+
+function holdsWholeShift({ role, kind, heading }: Candidate): boolean {
+  return role === 'start' && kind === 'range' && namesShift(heading);
 }
 
 function result(candidates: Candidate[], isSure: boolean) {

@@ -2,12 +2,14 @@ import { breakUnitOf, type BreakUnit } from '../cells/lengths';
 import { plainText } from '../cells/plainText';
 import type { Row } from '../splitRows';
 import type { Column, ColumnRole } from '../types';
+import { namesOvertime } from './columnNames';
 
 /** Where a row keeps each thing, and how the file writes numbers. -1 is no column. */
 export interface Layout {
   date: number;
   endDate: number;
   duration: number;
+  overtime: number;
   job: number;
   rate: number;
   notes: number[];
@@ -38,6 +40,7 @@ export function layoutOf(columns: Column[], rows: Row[]): Layout {
     date: one('date'),
     endDate: one('endDate'),
     duration: one('duration'),
+    overtime: columns.findIndex(({ heading }) => namesOvertime(heading)),
     job: one('job'),
     rate: one('rate'),
     notes: all('note'),

@@ -2,6 +2,7 @@ import {
   DEFAULT_PAY_RULES,
   DEFAULT_PAYROLL,
   jobFromForm,
+  jobOf,
   LIMITS,
   type Job,
 } from '@shiftworth/records';
@@ -29,7 +30,7 @@ export function jobMatcher(answers: Answers['jobs'], context: ImportContext) {
     const name = shortened(fileName || (context.unnamedJob ?? UNNAMED_JOB));
     const choice = chosen.get(keyOf(fileName));
     const existing =
-      context.jobs.find(({ id }) => id === choice) ??
+      jobOf(context.jobs, choice) ??
       [...active, ...context.jobs].find(
         job => keyOf(job.name) === keyOf(name),
       ) ??

@@ -1,6 +1,6 @@
 import type { Job, LocalDate, Rate } from '@shiftworth/records';
 
-export interface PaidDay {
+interface PaidDay {
   date: LocalDate;
   amount: number;
 }

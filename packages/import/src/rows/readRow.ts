@@ -1,3 +1,4 @@
+import { HOUR } from '@shiftworth/pay';
 import { parseDecimal } from '@shiftworth/records';
 import { LONGEST_DATE_OR_TIME } from '../cells/kindOf';
 import { durationsIn } from '../cells/lengths';
@@ -24,6 +25,7 @@ export interface WrittenRow {
   /** A start such as `2:00`, which is as likely to be in the afternoon. */
   mayStartLater: boolean;
   breaks: WrittenBreaks;
+  /** Each length that the row's own hours may mean. */
   durations: number[];
   jobName: string;
   /** NaN when it cannot be read. */
@@ -35,6 +37,7 @@ const TOTAL =
   /^((sub|grand|week|weekly|month|monthly)[ -]?)?(tota+l[es]*|sum|summe|gesamt\w*|som+[ae])\b/;
 // "Off" and "-" are no time. "?" and "#REF!" are a time that was lost.
 const WRITTEN = /[\d?#]/;
+const ONLY_DASHES = /^[\s-]+$/;
 const ZERO = /^[0:.,]+$/;
 
 /** Undefined for a row that is no shift: a title, a total, a header or a day off. */
@@ -48,11 +51,13 @@ export function readRow(
   const start = stamps[0];
   const end = stamps[stamps.length - 1];
   const date = start?.date ?? dateIn(cells[layout.date]);
-  const durations = durationsIn(shortText(cells[layout.duration]));
   const hasNoTimes = times.every(time => ZERO.test(time));
 
   if (hasNoTimes) {
-    const hasHours = date && durations.some(Boolean) && !isTotal(cells);
+    const hasHours =
+      date &&
+      durationsAt(cells, layout.duration).some(Boolean) &&
+      !isTotal(cells);
     return hasHours ? { line, reason: 'missingTime' } : undefined;
   }
   if (!date) {
@@ -69,6 +74,7 @@ export function readRow(
   if (!breaks) {
     return { line, reason: 'badBreak' };
   }
+  const rate = rateIn(cells[layout.rate], layout);
   return {
     line,
     date,
@@ -82,9 +88,9 @@ export function readRow(
     mayStartLater:
       start.clock.isOpen && !start.date && /^[1-5](\D|$)/.test(times[0] ?? ''),
     breaks,
-    durations,
-    jobName: cells[layout.job] ?? '',
-    rate: rateIn(cells[layout.rate], layout),
+    durations: durationsOf(cells, layout, rate),
+    jobName: cells[layout.job]?.replace(ONLY_DASHES, '') ?? '',
+    rate,
     note: layout.notes
       .map(index => cells[index]?.trim())
       .filter(Boolean)
@@ -110,6 +116,25 @@ function goesInAndOut(slots: string[]): boolean {
   return (
     used.length % 2 === 0 && used.every((slot, index) => slot % 2 === index % 2)
   );
+}
+
+/** Hours may leave out the overtime beside them, and a "Total" may be the pay. */
+function durationsOf(cells: string[], layout: Layout, rate?: number): number[] {
+  const hours = durationsAt(cells, layout.duration);
+  const withOvertime = durationsAt(cells, layout.overtime).flatMap(overtime =>
+    hours.map(ms => ms + overtime),
+  );
+  const total = parseDecimal(
+    cells[layout.duration] ?? '',
+    layout.decimalSeparator,
+  );
+  const paidFor =
+    rate && total && hours.length > 0 ? [(total / rate) * HOUR] : [];
+  return [...withOvertime, ...hours, ...paidFor];
+}
+
+function durationsAt(cells: string[], index: number): number[] {
+  return durationsIn(shortText(cells[index]));
 }
 
 function dateIn(cell?: string): WrittenDate | undefined {

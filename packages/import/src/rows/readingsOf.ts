@@ -1,11 +1,6 @@
-import { DAY } from '@shiftworth/pay';
+import { DAY, HOUR, type Span } from '@shiftworth/pay';
 import type { Clock } from '../cells/parseClock';
 import type { WrittenRow } from './readRow';
-
-export interface Span {
-  start: number;
-  end: number;
-}
 
 /** A shift on the wall clock, in milliseconds since its date began. */
 export interface Reading extends Span {
@@ -13,25 +8,53 @@ export interface Reading extends Span {
 }
 
 const HALF_DAY = DAY / 2;
+const LONGEST_LIKELY_MS = 16 * HOUR;
+/** Past this, times such as 7:00 to 6:45 may well be a 24-hour duty. */
+const NEARLY_A_DAY_MS = 23 * HOUR;
 
 /**
- * A row's times on the 24-hour clock and, where that differs, on a 12-hour
- * clock whose AM and PM were left out. `endDay` counts from the row's date.
+ * Each way to read a row's times, the likeliest first. None when they have two
+ * meanings and nothing decides. `endDay` counts from the row's date.
  */
 export function readingsOf(
   row: WrittenRow,
+  fileHas24Hours: boolean,
   endDay?: number,
-): [Reading] | [Reading, Reading] {
+): Reading[] {
+  const isStartUnclear =
+    row.mayStartLater && !fileHas24Hours && !row.end.clock.hasAmPm;
+  if (row.mayBeDecimal || isStartUnclear) {
+    return [];
+  }
   const literal = read(row, DAY, endDay);
-  if (endDay !== undefined || literal.end - literal.start <= HALF_DAY) {
+  if (endDay !== undefined) {
     return [literal];
   }
-  const short = read(row, HALF_DAY);
-  return short.end - short.start < literal.end - literal.start
-    ? [literal, short]
-    : [literal];
+  const length = literal.end - literal.start;
+  const short = on12HourClock(row, length);
+  if (row.durations.length > 0) {
+    const mayEndNextDay = row.durations.some(ms => ms > length + HALF_DAY);
+    return [literal, ...short, ...(mayEndNextDay ? [read(row, DAY, 1)] : [])];
+  }
+  if (short.length === 0) {
+    return length < DAY ? [literal] : [];
+  }
+  if (fileHas24Hours) {
+    return length <= LONGEST_LIKELY_MS ? [literal] : [];
+  }
+  return length <= NEARLY_A_DAY_MS ? short : [];
 }
 
+/** The times as if AM and PM were left out, where that makes the shift shorter. */
+function on12HourClock(row: WrittenRow, literalMs: number): Reading[] {
+  if (literalMs <= HALF_DAY) {
+    return [];
+  }
+  const short = read(row, HALF_DAY);
+  return short.end - short.start < literalMs ? [short] : [];
+}
+
+/** `turn` is how long the clock takes to come round: a day, or half of one. */
 function read(row: WrittenRow, turn: number, endDay?: number): Reading {
   let start = row.start.clock.ms;
   let last = start;
@@ -73,8 +96,4 @@ function read(row: WrittenRow, turn: number, endDay?: number): Reading {
 function nextAt({ ms, isOpen }: Clock, from: number, turn: number): number {
   const step = isOpen ? turn : DAY;
   return ms + Math.ceil((from - ms) / step) * step;
-}
-
-export function lengthOf(spans: Span[]): number {
-  return spans.reduce((sum, { start, end }) => sum + end - start, 0);
 }

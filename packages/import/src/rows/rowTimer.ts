@@ -1,10 +1,10 @@
-import { DAY, daysBetween, HOUR, MINUTE, SECOND } from '@shiftworth/pay';
+import { daysBetween, lengthOf, MINUTE, SECOND } from '@shiftworth/pay';
 import { breakInMiddle, type LocalDate } from '@shiftworth/records';
 import type { Stamp } from '../cells/parseStamp';
-import type { SkippedRow, SkipReason } from '../types';
+import type { SkippedRow } from '../types';
 import { chooseOption, type Option } from './chooseOption';
 import { onTimeline, zoneFinder } from './onTimeline';
-import { lengthOf, readingsOf, type Reading } from './readingsOf';
+import { readingsOf, type Reading } from './readingsOf';
 import type { WrittenRow } from './readRow';
 import type { DateReader } from './settleDates';
 
@@ -13,9 +13,8 @@ export interface TimedRow extends Reading {
   row: WrittenRow;
   date: LocalDate;
   zone: string;
+  hasUnshownBreak: boolean;
 }
-
-const LONGEST_LIKELY_MS = 16 * HOUR;
 
 /** Gives the function that settles a row's times, by the habits of the whole file. */
 export function rowTimer(
@@ -40,59 +39,48 @@ export function rowTimer(
     if (!zone) {
       return { line, reason: 'badTime' };
     }
-    const readings = readingsOf(
-      row,
-      endDate ? daysBetween(date, endDate) : undefined,
-    );
-    const isStartOpen =
-      row.mayStartLater && !has24Hours && !row.end.clock.hasAmPm;
-    const isUnchecked =
-      row.durations.length === 0 && !endDate && !isLikely(readings, has24Hours);
-    if (row.mayBeDecimal || isStartOpen || isUnchecked) {
+    const endDay = endDate ? daysBetween(date, endDate) : undefined;
+    const readings = readingsOf(row, has24Hours, endDay);
+    if (readings.length === 0) {
       return { line, reason: 'unclearTime' };
     }
     const options = readings.flatMap(reading =>
       row.breaks.lengths.map(length => ({
         times: onTimeline(reading, row, date, zone),
         wallMs: reading.end - reading.start,
-        // A length beside timed breaks usually repeats their total.
-        breakMs:
-          Math.abs(length - lengthOf(reading.breaks)) < MINUTE
-            ? 0
-            : Math.round(length / SECOND) * SECOND,
+        breakMs: untimedMs(length, reading),
+        hasUnshownBreak: false,
       })),
     );
     const option = chooseOption(options, row);
-    const times = typeof option === 'string' ? option : withLengthBreak(option);
-    return typeof times === 'string'
-      ? { line, reason: times }
-      : {
-          row,
-          date,
-          zone,
-          start: times.start,
-          end: times.end,
-          breaks: times.breaks,
-        };
+    if (typeof option === 'string') {
+      return { line, reason: option };
+    }
+    const times = withLengthBreak(option);
+    if (!times) {
+      return { line, reason: 'badBreak' };
+    }
+    const { start, end, breaks } = times;
+    const { hasUnshownBreak } = option;
+    return { row, date, zone, start, end, breaks, hasUnshownBreak };
   };
 }
 
-/** Whether the times can be taken as written, with nothing to check them against. */
-function isLikely(
-  [literal, short]: [Reading, Reading?],
-  has24Hours: boolean,
-): boolean {
-  const length = literal.end - literal.start;
-  return short ? has24Hours && length <= LONGEST_LIKELY_MS : length < DAY;
+/** A length beside timed breaks usually repeats their total. */
+function untimedMs(lengthMs: number, { breaks }: Reading): number {
+  return Math.abs(lengthMs - lengthOf(breaks)) < MINUTE
+    ? 0
+    : Math.round(lengthMs / SECOND) * SECOND;
 }
 
-function withLengthBreak({ times, breakMs }: Option): Reading | SkipReason {
+/** Undefined when the break does not fit. */
+function withLengthBreak({ times, breakMs }: Option): Reading | undefined {
   if (breakMs === 0) {
     return times;
   }
   const added = breakInMiddle(times, breakMs);
   if (added.end - added.start < breakMs || breakMs >= times.end - times.start) {
-    return 'badBreak';
+    return undefined;
   }
   return {
     ...times,
