@@ -33,6 +33,7 @@ export function buildRelease(platform) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundle}`,
+    `--assets-dest=${path.dirname(bundle)}`,
     `--sourcemap-output=${sourceMap}`,
   ]);
   run(HERMESC, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);

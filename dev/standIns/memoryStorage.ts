@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../mobile/src/services/storage';
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   /** What is stored now. */
   values: Map<string, string>;
   /** The entries of each successful write, oldest first. */

@@ -1,6 +1,6 @@
 import type { Reminder, Reminders } from '../../mobile/src/services/reminders';
 
-export interface RecordedReminders extends Reminders {
+interface RecordedReminders extends Reminders {
   pending: Reminder[];
   /** The answer to the system's permission question. */
   allowed: boolean;

@@ -3,7 +3,7 @@ import type {
   Biometrics,
 } from '../../mobile/src/services/biometrics';
 
-export interface ScriptedBiometrics extends Biometrics {
+interface ScriptedBiometrics extends Biometrics {
   /** How every prompt ends. */
   answer: BiometricAnswer;
 }

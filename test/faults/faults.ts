@@ -9,7 +9,7 @@ export const FAULTS = [
 ];
 
 /** Lets calls through, except the one at `position`. A kill is a call that never returns. */
-export function createTrap({ arrives, kills }, position, error) {
+function createTrap({ arrives, kills }, position, error) {
   let calls = 0;
   let kill;
   const killed = new Promise(resolve => {

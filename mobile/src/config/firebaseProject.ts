@@ -1,4 +1,4 @@
-export interface FirebaseProject {
+interface FirebaseProject {
   projectId: string;
   /** The web API key, which identifies the project and is no secret. */
   apiKey: string;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterShifts } from '@shiftworth/reports';
 import { JobChips } from '../../../components/JobChips';
-import { PeriodStepper } from '../../../components/PeriodStepper';
 import { TotalsCard } from '../../../components/TotalsCard';
 import { useFailureText } from '../../../hooks/useFailureText';
 import { usePricedShifts } from '../../../hooks/usePricedShifts';
@@ -13,6 +12,7 @@ import type { History } from '../useHistory';
 import { AddShiftButton } from './AddShiftButton';
 import { EmptyHistory } from './EmptyHistory';
 import { PayslipLink } from './PayslipLink';
+import { PeriodStepper } from './PeriodStepper';
 import { ShiftList } from './ShiftList';
 
 interface Props {

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { GROUPINGS } from '@shiftworth/records';
-import { Column, Segments } from '../ui';
-import { PeriodHeading, type PeriodProps } from './PeriodHeading';
+import { Column, Segments } from '../../../ui';
+import {
+  PeriodHeading,
+  type PeriodProps,
+} from '../../../components/PeriodHeading';
 
 /** Chooses how long a period is, and which one. */
 export function PeriodStepper({ period, jobName }: PeriodProps) {
