@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { aJob, aShift } from '../builders';
-import { choose, fill, pick, tap } from '../support';
+import { choose, chosenIn, fill, pick, tap } from '../support';
 import { expectLabel, expectText } from './expectations';
 import { launchWith } from './journeys';
 
@@ -88,7 +88,7 @@ test('two taps repeat the last shift, less its note, on the latest free day', as
   await launchWith({ shifts: [aShift(), last] });
   await tap('Add past shift');
   expectLabel('Shift 01:00 – 08:00, break 04:00 – 04:20');
-  expectField('Shift type', 'Night');
+  expect(await chosenIn('Shift type')).toBe('Night');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   await tap('Save');
   expectText('Saved the shift on Sun 15 Mar');
@@ -156,7 +156,7 @@ test('another job brings its own rates', async () => {
   await addShift('09:00', '17:00', { premium: true, jobs: [aJob(), cafe] });
   expect(screen.queryByText('Rate')).toBeNull();
   await choose('Job', 'Café');
-  expectField('Rate', 'Base rate');
+  expect(await chosenIn('Rate')).toBe('Base rate');
   await choose('Rate', 'Lead');
   expectLabel('Total, £120.00');
 });

@@ -1,4 +1,3 @@
-import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { dialogLabel } from './TypedDateTimeDialog';
 
@@ -33,20 +32,5 @@ export async function pick(fieldLabel: Name, value: string) {
     screen.getByLabelText(dialogLabel, { includeHiddenElements: true }),
     value,
   );
-  await settle();
-}
-
-/** Chooses an option of a field that uses the system's picker. */
-export async function choose(fieldLabel: string, optionLabel: string) {
-  const findPicker = () =>
-    screen
-      .UNSAFE_queryAllByType(Picker)
-      .findLast(({ props }) => props.accessibilityLabel === fieldLabel);
-  if (!findPicker()) {
-    await tap(fieldLabel);
-  }
-  const { children, onValueChange } = findPicker()?.props ?? {};
-  const index = children.findIndex(({ props }) => props.label === optionLabel);
-  await act(async () => onValueChange(children[index].props.value, index));
   await settle();
 }

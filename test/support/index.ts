@@ -1,2 +1,3 @@
-export { choose, fill, pick, settle, tap } from './actions';
+export { fill, pick, settle, tap } from './actions';
 export { createPhone, type Phone } from './createPhone';
+export { choose, chosenIn } from './pickers';
