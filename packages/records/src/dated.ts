@@ -40,3 +40,38 @@ export function revise<T extends Dated>(
       .map(changed),
   ];
 }
+
+/** The fields of `after` that differ from those of `before`. */
+export function changedFields<T extends object>(
+  before: T,
+  after: T,
+): Partial<T> {
+  const changed: Partial<T> = {};
+  for (const field in after) {
+    if (JSON.stringify(before[field]) !== JSON.stringify(after[field])) {
+      changed[field] = after[field];
+    }
+  }
+  return changed;
+}
+
+/** Makes again, in `revised`, the changes that `original` has coming after a date. */
+export function keepComingChanges<T extends Dated>(
+  revised: Versions<T>,
+  original: Versions<T>,
+  after: LocalDate,
+): Versions<T> {
+  let result = revised;
+  let previous = original[0];
+  for (const version of original) {
+    if (version.from !== null && version.from > after) {
+      result = revise(
+        result,
+        changedFields({ ...previous, from: version.from }, version),
+        version.from,
+      );
+    }
+    previous = version;
+  }
+  return result;
+}

@@ -6,6 +6,7 @@ export * from './entitlement';
 export * from './fields';
 export * from './formatVersion';
 export * from './job';
+export { changesPay } from './jobEdit';
 export * from './jobForm';
 export * from './overtimePresets';
 export * from './parseDecimal';

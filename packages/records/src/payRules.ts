@@ -114,3 +114,11 @@ export const DEFAULT_PAY_RULES: PayRules = {
   clockChange: 'real',
   mileageRate: null,
 };
+
+/** What the job's amount is for. */
+export function paidPer({
+  rateType,
+  fixedPeriod,
+}: Pick<PayRules, 'rateType' | 'fixedPeriod'>) {
+  return rateType === 'fixed' ? fixedPeriod : rateType;
+}

@@ -1,13 +1,19 @@
 import { aJob } from '../../../test/builders';
 import { changeDatesOf, withoutChangeOn } from './job';
+import { changesPay } from './jobEdit';
 import { formFromJob } from './jobForm';
-import { changesPay, reviseJob } from './reviseJob';
+import { reviseJob } from './reviseJob';
 
 const APRIL = '2026-04-01';
 
 function edit(job, change, from) {
   const before = formFromJob(job, APRIL);
-  return reviseJob(job, before, { ...before, ...change }, from);
+  return reviseJob(job, {
+    before,
+    after: { ...before, ...change },
+    today: APRIL,
+    from,
+  });
 }
 
 test('a rise leaves earlier days at the old rate', () => {
@@ -60,4 +66,80 @@ test('removing a change gives the job back as it was', () => {
       APRIL,
     ),
   ).toEqual(aJob());
+});
+
+const MAY = '2026-05-01';
+const PER_SHIFT = { rateType: 'shift', amount: 160 };
+
+test.each([
+  {
+    name: 'fixing a per-shift amount for all shifts leaves the hourly past alone',
+    edits: [
+      [PER_SHIFT, APRIL],
+      [{ amount: 165 }, null],
+    ],
+    on: '2026-03-31',
+    terms: { rateType: 'hourly', amount: 20 },
+  },
+  {
+    name: 'fixing a monthly salary leaves the weekly past alone',
+    edits: [
+      [{ rateType: 'fixed', fixedPeriod: 'week', amount: 500 }, null],
+      [{ fixedPeriod: 'month', amount: 2400 }, APRIL],
+      [{ amount: 2500 }, null],
+    ],
+    on: '2026-03-31',
+    terms: { fixedPeriod: 'week', amount: 500 },
+  },
+  {
+    name: 'a rise today keeps a rise that is still to come',
+    edits: [
+      [{ amount: 25 }, MAY],
+      [{ amount: 21 }, APRIL],
+    ],
+    on: MAY,
+    terms: { amount: 25 },
+  },
+  {
+    name: 'a rise today keeps a coming move to per-shift pay',
+    edits: [
+      [PER_SHIFT, MAY],
+      [{ amount: 21 }, APRIL],
+    ],
+    on: MAY,
+    terms: PER_SHIFT,
+  },
+  {
+    name: 'moving to per-shift pay drops a coming hourly rise',
+    edits: [
+      [{ amount: 25 }, MAY],
+      [PER_SHIFT, APRIL],
+    ],
+    on: MAY,
+    terms: PER_SHIFT,
+  },
+  {
+    name: 'an hourly rate dated after a move to per-shift pay is hourly',
+    edits: [
+      [PER_SHIFT, MAY],
+      [{ amount: 21 }, '2026-06-01'],
+    ],
+    on: '2026-06-01',
+    terms: { rateType: 'hourly', amount: 21 },
+  },
+  {
+    name: 'a new rule holds through a coming change of another',
+    edits: [
+      [{ nightMultiplier: 1.5 }, MAY],
+      [{ otMultiplier: 2 }, APRIL],
+    ],
+    on: MAY,
+    terms: { nightMultiplier: 1.5, otMultiplier: 2 },
+  },
+])('$name', ({ edits, on, terms }) => {
+  const job = edits.reduce(
+    (edited, [change, from]) => edit(edited, change, from),
+    aJob(),
+  );
+  expect(formFromJob(job, on)).toMatchObject(terms);
 });

@@ -1,41 +1,29 @@
-import { revise } from './dated';
+import {
+  inForce,
+  keepComingChanges,
+  revise,
+  type Dated,
+  type Versions,
+} from './dated';
 import type { LocalDate } from './fields';
 import type { Job, Rate } from './job';
-import { formRulesSchema, rateFromForm, type JobForm } from './jobForm';
+import { extraRateIn, isBasePayNew, newAmount, ruleChange } from './jobEdit';
+import { rateFromForm, type JobForm } from './jobForm';
 import { payrollSchema } from './payroll';
-import type { PayRules } from './payRules';
+import { paidPer } from './payRules';
 
-/** Whether an edit can change what an existing shift pays, so that it needs a date. */
-export function changesPay(job: Job, before: JobForm, after: JobForm): boolean {
-  return (
-    ruleChange(before, after) !== undefined ||
-    job.rates.some(rate => newAmount(job, rate, before, after) !== undefined)
-  );
+interface JobEdit {
+  /** The form as it opened, with the terms in force `today`. */
+  before: JobForm;
+  after: JobForm;
+  today: LocalDate;
+  /** Null is all shifts. */
+  from: LocalDate | null;
 }
 
-/** Applies what was edited from a date on, or to all shifts when `from` is null. */
-export function reviseJob(
-  job: Job,
-  before: JobForm,
-  after: JobForm,
-  from: LocalDate | null,
-): Job {
-  function reviseRate(rate: Rate): Rate {
-    const amount = newAmount(job, rate, before, after);
-    const amounts =
-      amount === undefined
-        ? rate.amounts
-        : revise(rate.amounts, { amount }, from);
-    if (rate.id === job.defaultRateId) {
-      return { ...rate, amounts };
-    }
-    const edited = extraRateIn(after, rate);
-    return edited
-      ? { ...rate, amounts, label: edited.label }
-      : { ...rate, retired: true };
-  }
-
-  const change = ruleChange(before, after);
+/** Applies only what was edited, so that everything else keeps its history. */
+export function reviseJob(job: Job, edit: JobEdit): Job {
+  const { after } = edit;
   const added = after.extraRates.filter(({ rateId }) =>
     job.rates.every(({ id }) => id !== rateId),
   );
@@ -44,47 +32,83 @@ export function reviseJob(
     ...payrollSchema.parse(after),
     name: after.name,
     color: after.color,
-    rules: change ? revise(job.rules, change, from) : job.rules,
-    rates: [...job.rates.map(reviseRate), ...added.map(rateFromForm)],
+    rules: reviseRules(job, edit),
+    rates: [
+      ...job.rates.map(rate => reviseRate(job, rate, edit)),
+      ...added.map(rateFromForm),
+    ],
   };
 }
 
-function ruleChange(
-  before: JobForm,
-  after: JobForm,
-): Partial<PayRules> | undefined {
-  const edited = formRulesSchema
-    .keyof()
-    .options.filter(
-      field => JSON.stringify(before[field]) !== JSON.stringify(after[field]),
-    );
-  const change = Object.fromEntries(edited.map(field => [field, after[field]]));
-  if (after.rateType === 'fixed' && isBasePayNew(before, after)) {
-    return { ...change, fixedAmount: after.amount };
+function reviseRules(job: Job, edit: JobEdit): Job['rules'] {
+  const { before, after, from } = edit;
+  const { rateType, fixedPeriod, amount } = after;
+  const change = ruleChange(before, after);
+  let rules = change ? revise(job.rules, change, from) : job.rules;
+  if (changesBasis(job, edit)) {
+    rules = revise(rules, { rateType }, from);
   }
-  return edited.length > 0 ? change : undefined;
+  if (rateType === 'fixed' && isBasePayNew(before, after)) {
+    const salary = { fixedAmount: amount, fixedPeriod };
+    rules = revise(rules, salary, amountFrom(job, edit));
+  }
+  return withComingChanges(rules, job.rules, job, edit);
 }
 
-function newAmount(
-  job: Job,
-  rate: Rate,
-  before: JobForm,
-  after: JobForm,
-): number | undefined {
+function reviseRate(job: Job, rate: Rate, edit: JobEdit): Rate {
+  const amount = newAmount(job, rate, edit.before, edit.after);
+  const revised =
+    amount === undefined
+      ? rate.amounts
+      : revise(rate.amounts, { amount }, amountFrom(job, edit));
+  const amounts = withComingChanges(revised, rate.amounts, job, edit);
   if (rate.id === job.defaultRateId) {
-    return after.rateType !== 'fixed' && isBasePayNew(before, after)
-      ? after.amount
-      : undefined;
+    return { ...rate, amounts };
   }
-  const amount = extraRateIn(after, rate)?.amount;
-  return amount === extraRateIn(before, rate)?.amount ? undefined : amount;
+  const edited = extraRateIn(edit.after, rate);
+  return edited
+    ? { ...rate, amounts, label: edited.label }
+    : { ...rate, retired: true };
 }
 
-/** The same number means something else under another rate type. */
-function isBasePayNew(before: JobForm, after: JobForm): boolean {
-  return after.amount !== before.amount || after.rateType !== before.rateType;
+/** A change that is still to come stays, unless its amounts would now mean something else. */
+function withComingChanges<T extends Dated>(
+  revised: Versions<T>,
+  original: Versions<T>,
+  job: Job,
+  edit: JobEdit,
+): Versions<T> {
+  return changesBasis(job, edit)
+    ? revised
+    : keepComingChanges(revised, original, firstDayAhead(edit));
 }
 
-function extraRateIn(form: JobForm, rate: Rate) {
-  return form.extraRates.find(({ rateId }) => rateId === rate.id);
+/** Whether the edit changes what the amount is for, as from an hour to a shift. */
+function changesBasis(job: Job, edit: JobEdit): boolean {
+  const otherwise = inForce(job.rules, firstDayAhead(edit));
+  return (
+    isBasePayNew(edit.before, edit.after) &&
+    paidPer(edit.after) !== paidPer(otherwise)
+  );
+}
+
+function firstDayAhead({ today, from }: JobEdit): LocalDate {
+  return from !== null && from > today ? from : today;
+}
+
+/** A corrected amount per shift must not reach back to when the job paid per hour. */
+function amountFrom(job: Job, edit: JobEdit): LocalDate | null {
+  if (changesBasis(job, edit)) {
+    return edit.from;
+  }
+  const past = job.rules.filter(
+    ({ from }) => from === null || from <= edit.today,
+  );
+  const lastOnOtherBasis = past
+    .map(rules => paidPer(rules) === paidPer(edit.after))
+    .lastIndexOf(false);
+  const since = past[lastOnOtherBasis + 1]?.from ?? null;
+  return since !== null && (edit.from === null || edit.from < since)
+    ? since
+    : edit.from;
 }
