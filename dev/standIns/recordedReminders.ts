@@ -4,16 +4,17 @@ interface RecordedReminders extends Reminders {
   pending: Reminder[];
   /** The answer to the system's permission question. */
   allowed: boolean;
-  asked: boolean;
+  timesAsked: number;
 }
 
 export function createRecordedReminders(): RecordedReminders {
   const reminders: RecordedReminders = {
     pending: [],
     allowed: true,
-    asked: false,
+    timesAsked: 0,
+    isAllowed: async () => reminders.timesAsked > 0 && reminders.allowed,
     async askPermission() {
-      reminders.asked = true;
+      reminders.timesAsked++;
       return reminders.allowed;
     },
     async replaceAll(pending) {

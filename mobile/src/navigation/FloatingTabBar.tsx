@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
@@ -9,6 +9,9 @@ import { Text, Touchable, useColors } from '../ui';
 
 // Five labels share the width, so they grow little, as in the system's own tab bars.
 const MAX_LABEL_SCALE = 1.15;
+
+// VoiceOver has no tab trait, and would not announce a tab as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function FloatingTabBar({
   state,
@@ -41,7 +44,7 @@ export function FloatingTabBar({
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={title}
               aria-selected={focused}
               onPress={() => navigation.navigate(route.name)}

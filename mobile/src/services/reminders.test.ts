@@ -19,6 +19,7 @@ const reminder = {
 const pending = new Map();
 
 beforeEach(() => {
+  jest.spyOn(Date, 'now').mockReturnValue(1_700_000_000_000);
   pending.clear();
   notifee.cancelTriggerNotifications.mockImplementation(async () =>
     pending.clear(),
@@ -76,4 +77,12 @@ test.each([
   ]);
   platform.restore();
   expect(pending.get('open-shift').body).toBe(sent);
+});
+
+test('a reminder whose time has passed is left out', async () => {
+  await createDeviceReminders().replaceAll([
+    { ...reminder, id: 'past', at: 1 },
+    reminder,
+  ]);
+  expect([...pending.keys()]).toEqual(['open-shift']);
 });

@@ -3,9 +3,11 @@ import notifee, {
   AndroidImportance,
   AuthorizationStatus,
   TriggerType,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import i18next from 'i18next';
 import { Platform } from 'react-native';
+import { SECOND } from '@shiftworth/pay';
 import type { Instant } from '@shiftworth/records';
 
 export interface Reminder {
@@ -16,9 +18,10 @@ export interface Reminder {
 }
 
 export interface Reminders {
-  /** Shows the system's question if it is unanswered. Resolves to whether reminders may show. */
+  isAllowed(): Promise<boolean>;
+  /** Shows the system's question. Resolves to whether reminders may show. */
   askPermission(): Promise<boolean>;
-  /** Makes these, all in the future, the only pending reminders. */
+  /** Makes these the only pending reminders, less any whose time has passed. */
   replaceAll(reminders: Reminder[]): Promise<void>;
 }
 
@@ -28,7 +31,11 @@ export function createDeviceReminders(): Reminders {
 
   let latest = Promise.resolve();
   return {
-    askPermission,
+    isAllowed: () => notifee.getNotificationSettings().then(allowsReminders),
+    askPermission: () =>
+      notifee
+        .requestPermission({ badge: false, carPlay: false })
+        .then(allowsReminders),
     replaceAll(reminders) {
       // Calls take turns, or a quick clock-out could leave the clock-in's reminder behind.
       const replace = () => replacePending(reminders);
@@ -38,11 +45,7 @@ export function createDeviceReminders(): Reminders {
   };
 }
 
-async function askPermission() {
-  const { authorizationStatus } = await notifee.requestPermission({
-    badge: false,
-    carPlay: false,
-  });
+function allowsReminders({ authorizationStatus }: NotificationSettings) {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
@@ -54,7 +57,12 @@ async function replacePending(reminders: Reminder[]) {
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  for (const reminder of reminders) await schedule(reminder, channelId);
+  for (const reminder of reminders) {
+    // Notifee throws on a time in the past, which would lose the later reminders too.
+    if (reminder.at > Date.now() + SECOND) {
+      await schedule(reminder, channelId);
+    }
+  }
 }
 
 function schedule({ id, at, title, body }: Reminder, channelId: string) {

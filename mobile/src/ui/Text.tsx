@@ -44,6 +44,10 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(MAX_SCALE[variant] ?? 2, fittingScale)}
+      // Unlike a View, React Native's Text does not read `aria-live`.
+      accessibilityLiveRegion={
+        props['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       {...props}
       style={[
         styles.text,

@@ -27,6 +27,8 @@ export function Touchable({
     <Pressable
       role="button"
       {...props}
+      // Android enables a view again only when it is told false.
+      disabled={props.disabled ?? false}
       onPress={() => {
         haptics.play(feel);
         onPress();

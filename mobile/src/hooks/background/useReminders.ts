@@ -4,7 +4,9 @@ import { addDays } from '@shiftworth/pay';
 import { jobOf } from '@shiftworth/records';
 import { useFormat } from '../../providers/FormatProvider';
 import { useServices } from '../../providers/ServicesProvider';
+import { useRecordStore } from '../../providers/StoreProvider';
 import type { Reminder } from '../../services/reminders';
+import { mayRemind } from '../../store/mayRemind';
 import { dueReminders } from '../../store/planned/dueReminders';
 import { reminderChoicesSlot } from '../../store/planned/plannedSlots';
 import { openShiftSlot } from '../../store/slots';
@@ -20,6 +22,7 @@ const DAYS_AHEAD = 90;
 /** Keeps the phone's pending notifications in step with the open shift and the rota. */
 export function useReminders(): void {
   const { reminders } = useServices();
+  const store = useRecordStore();
   const attempt = useAttempt();
   const wanted = useWantedReminders();
   // Read after the permission question, which can stay open while things change.
@@ -33,11 +36,11 @@ export function useReminders(): void {
     }
     attempt(async () => {
       const needsPermission = latest().length > 0;
-      if (!needsPermission || (await reminders.askPermission())) {
+      if (!needsPermission || (await mayRemind(store, reminders))) {
         await reminders.replaceAll(latest());
       }
     });
-  }, [fingerprint, attempt, reminders]);
+  }, [fingerprint, attempt, store, reminders]);
 }
 
 /** Undefined while the rota is being read. */

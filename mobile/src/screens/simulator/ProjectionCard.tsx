@@ -20,7 +20,7 @@ export function ProjectionCard({ scenario, present, otMultiplier }: Props) {
   const format = useFormat();
   if (!scenario) {
     return (
-      <Card aria-live="polite" style={styles.card}>
+      <Card aria-live="polite" collapsable={false} style={styles.card}>
         <Text color="muted" centered>
           {t('simulator.incomplete')}
         </Text>
@@ -31,7 +31,7 @@ export function ProjectionCard({ scenario, present, otMultiplier }: Props) {
   const weekNow = incomeOf(present, otMultiplier);
   const weekThen = incomeOf(scenario, otMultiplier);
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card aria-live="polite" collapsable={false} style={styles.card}>
       <HeroAmount
         label={t('simulator.projected', { count: weeks })}
         amount={weekThen * weeks}

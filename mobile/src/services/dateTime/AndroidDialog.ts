@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import { getCountry, uses24HourClock } from 'react-native-localize';
 import type { DateTimeDialogProps } from '../DateTimeDialog';
 import { firstWeekday } from '../firstWeekday';
@@ -29,9 +30,23 @@ export function AndroidDialog({
       onError: () => cancel(),
     });
     return () => {
-      DateTimePickerAndroid.dismiss(mode);
+      dismiss(mode);
     };
   }, [mode, firstValue]);
 
   return null;
+}
+
+async function dismiss(mode: DateTimeDialogProps['mode']) {
+  try {
+    await DateTimePickerAndroid.dismiss(mode);
+  } catch {
+    // Android refuses once the app has left the screen, and the dialog would stay above the lock.
+    const onReturn = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        onReturn.remove();
+        DateTimePickerAndroid.dismiss(mode);
+      }
+    });
+  }
 }

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +26,6 @@ interface Props {
  */
 export function Sheet({ title, onClose, children }: Props) {
   const { t } = useTranslation();
-  const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay onClose={onClose}>
@@ -32,8 +34,8 @@ export function Sheet({ title, onClose, children }: Props) {
         enablePanDownToClose
         onClose={onClose}
         topInset={top + space.xl}
-        backgroundStyle={[styles.ground, { backgroundColor: colors.surface }]}
-        handleIndicatorStyle={{ backgroundColor: colors.outline }}
+        backgroundComponent={Ground}
+        handleComponent={Handle}
       >
         <BottomSheetScrollView
           contentContainerStyle={[
@@ -54,7 +56,28 @@ export function Sheet({ title, onClose, children }: Props) {
   );
 }
 
+// The library's own ground and handle are stops for a screen reader that do nothing.
+
+function Ground({ style }: BottomSheetBackgroundProps) {
+  const colors = useColors();
+  return (
+    <View style={[style, styles.ground, { backgroundColor: colors.surface }]} />
+  );
+}
+
+function Handle() {
+  const colors = useColors();
+  return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
+}
+
 const styles = StyleSheet.create({
-  ground: { borderRadius: radius.card },
+  ground: { borderRadius: radius.card, pointerEvents: 'none' },
+  handle: {
+    alignSelf: 'center',
+    width: space.xxl,
+    height: space.xs,
+    marginVertical: space.sm,
+    borderRadius: radius.pill,
+  },
   content: { gap: space.md, paddingHorizontal: gutter },
 });

@@ -36,6 +36,8 @@ export function SwipeToDelete({ label, onPress, onDelete, children }: Props) {
     await attempt(onDelete);
     // The delete may have failed, and otherwise the list reuses this card.
     swipeable.current?.reset();
+    // Only `close` ends the open card's tap gesture, which swallows presses.
+    swipeable.current?.close();
   }
 
   return (
