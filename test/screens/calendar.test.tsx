@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { aShift } from '../builders';
-import { tap } from '../support';
+import { pick, tap } from '../support';
 import { expectLabel } from './expectations';
 import { filterBy, openHistory } from './historySteps';
 
@@ -51,4 +51,12 @@ test('a day with several shifts lists them', async () => {
   await tap(/^Monday 2 March/);
   await tap('Worked 18:00 – 20:00');
   expect(screen.getByDisplayValue('Stocktake')).toBeOnTheScreen();
+});
+
+test('a shift added for later today is planned', async () => {
+  await openCalendar();
+  await tap(/^Monday 16 March/);
+  await pick('Start', '14:00');
+  await tap('Save');
+  expectLabel(/^Monday 16 March.*Planned 14:00 – 17:00/);
 });

@@ -98,3 +98,19 @@ test('clocking out cancels the reminder', async () => {
   await tap('Clock out');
   expect(phone.services.reminders.pending).toEqual([]);
 });
+
+test('someone who refused notifications is not asked again', async () => {
+  const phone = await launchWith();
+  phone.services.reminders.allowed = false;
+  await tap('Clock in');
+  await phone.relaunch();
+  expect(phone.services.reminders.timesAsked).toBe(1);
+});
+
+test('a shift forgotten since Monday leaves room to add Thursday’s', async () => {
+  await clockedInFor(4 * 24 * HOUR);
+  await tap('History');
+  await tap('Add shift');
+  await tap('Save');
+  expect(screen.getByText('Saved the shift on Thu 19 Mar')).toBeOnTheScreen();
+});

@@ -25,7 +25,11 @@ export function RateField({ job, date, savedRateId, value, onChange }: Props) {
     rates.length > 1 && (
       <SelectField
         label={t('shift.rate')}
-        hint={format.jobPay(job, date, value)}
+        hint={
+          rates.some(({ id }) => id === value)
+            ? format.jobPay(job, date, value)
+            : undefined
+        }
         options={rates.map(({ id, label }) => ({
           value: id,
           label: label || t('shift.baseRate'),

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useServices } from '../providers/ServicesProvider';
+import { useRecordStore } from '../providers/StoreProvider';
 import type { CloudSession } from '../services/cloud';
 import { accountSlot } from '../store/account/accountSlot';
 import { claimingApi } from '../store/account/claimingApi';
@@ -10,14 +11,15 @@ import { useSlot } from './useSlot';
 /** The signed-in user's way to the server. Null while signed out. */
 export function useCloudSession(): CloudSession | null {
   const { cloud, billing } = useServices();
+  const store = useRecordStore();
   const account = useSlot(accountSlot);
   const userId = account && !account.expired ? account.userId : null;
   return useMemo(() => {
     const session = userId === null ? undefined : cloud?.sessionOf(userId);
     return session
-      ? { ...session, api: claimingApi(session.api, billing) }
+      ? { ...session, api: claimingApi(session.api, billing, store) }
       : null;
-  }, [cloud, billing, userId]);
+  }, [cloud, billing, store, userId]);
 }
 
 export type CloudObstacle = 'notSetUp' | 'offline' | 'signedOut' | 'notPremium';

@@ -71,12 +71,21 @@ export function checkBesideOpen(
   open: Shift | null,
   now: Instant,
 ): void {
-  const problem = open
-    ? findShiftProblem(shift, [open], latestEndOf(open, now))
-    : findShiftProblem(shift, [], now);
+  const problem = findProblemBeside(shift, [], open, now);
   if (problem) {
     throw new ShiftRefusal(problem);
   }
+}
+
+export function findProblemBeside(
+  shift: Shift,
+  finished: Shift[],
+  open: Shift | null,
+  now: Instant,
+) {
+  return open
+    ? findShiftProblem(shift, [...finished, open], latestEndOf(open, now))
+    : findShiftProblem(shift, finished, now);
 }
 
 export function refuseOverlap(

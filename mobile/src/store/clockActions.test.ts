@@ -93,3 +93,13 @@ test('a clock-out writes under 1 KB beside a year of long notes', async () => {
   await clockOut(store, DETAILS);
   expect(JSON.stringify(storage.writes.at(-1)).length).toBeLessThan(1000);
 });
+
+test('an end set inside a finished break cuts that break short', async () => {
+  await startBreak(store);
+  setTime('20:00');
+  await endBreak(store);
+  const { breaks } = await clockOut(store, DETAILS, at('2026-03-02 13:00'));
+  expect(breaks).toMatchObject([
+    { start: at('2026-03-02 12:00'), end: at('2026-03-02 13:00') },
+  ]);
+});

@@ -1,5 +1,10 @@
 import { v4 as newId } from 'uuid';
-import { openBreakOf, type Instant, type Shift } from '@shiftworth/records';
+import {
+  openBreakOf,
+  type Break,
+  type Instant,
+  type Shift,
+} from '@shiftworth/records';
 import { checkShift, latestEndOf } from './checkShift';
 import type { RecordStore } from './core/recordStore';
 import {
@@ -8,7 +13,6 @@ import {
   momentIn,
   notAfter,
   reviseOpenShift,
-  withBreakEnded,
 } from './openShift';
 import { openShiftSlot } from './slots';
 
@@ -127,4 +131,11 @@ export function setBreakPaid(store: RecordStore, paid: boolean) {
 
 export function discardOpenShift(store: RecordStore) {
   return store.change(draft => draft.write(openShiftSlot, null));
+}
+
+/** A break that ends the moment it began is dropped. */
+function withBreakEnded(breaks: Break[], end: Instant): Break[] {
+  return breaks
+    .map(pause => ({ ...pause, end: pause.end ?? end }))
+    .filter(pause => pause.end !== pause.start);
 }

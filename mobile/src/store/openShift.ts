@@ -4,8 +4,6 @@ import {
   inForce,
   wholeSecond,
   withAutomaticBreak,
-  type Break,
-  type FinishedBreak,
   type FinishedShift,
   type Instant,
   type Shift,
@@ -48,13 +46,14 @@ export async function finish(
   at?: Instant,
 ): Promise<FinishedShift> {
   const end = momentIn(open, now, at);
-  const begun = open.breaks.filter(
-    pause => pause.end !== null || pause.start < end,
-  );
+  // An end that is set earlier cuts off the breaks that were tapped after it.
+  const breaks = open.breaks
+    .filter(({ start }) => start < end)
+    .map(pause => ({ ...pause, end: Math.min(pause.end ?? end, end) }));
   const clocked = {
     ...open,
     end,
-    breaks: withBreakEnded(begun, end),
+    breaks,
     updatedAt: now,
   };
 
@@ -109,11 +108,4 @@ export function momentIn(
         ...shift.breaks.map(({ start, end }) => end ?? start),
       )
     : notAfter(now, at);
-}
-
-/** A break that ends the moment it began is dropped. */
-export function withBreakEnded(breaks: Break[], end: Instant): FinishedBreak[] {
-  return breaks
-    .map(pause => ({ ...pause, end: pause.end ?? end }))
-    .filter(pause => pause.end !== pause.start);
 }

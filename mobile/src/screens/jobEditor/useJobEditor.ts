@@ -44,7 +44,7 @@ export function useJobEditor(jobId: string | undefined) {
     saving.run(async () => {
       await (job
         ? updateJob(store, job.id, stored =>
-            reviseJob(stored, before, after, from),
+            reviseJob(stored, { before, after, today, from }),
           )
         : addJob(store, after));
       leave();

@@ -20,7 +20,11 @@ export function NewShiftEditor({ date }: { date?: LocalDate }) {
   const store = useRecordStore();
   const job = useActiveJob();
   const isPremium = useIsPremium();
-  const [subject] = useState(() => ({ id: newId(), zone: store.clock.zone() }));
+  const [subject] = useState(() => ({
+    id: newId(),
+    zone: store.clock.zone(),
+    onChosenDay: date !== undefined,
+  }));
   const [proposal, setProposal] = useState<ShiftForm>();
   const [error, setError] = useState<unknown>();
 

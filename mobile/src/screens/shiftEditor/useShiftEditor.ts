@@ -21,7 +21,7 @@ import { useShiftPreview } from './useShiftPreview';
 
 export function useShiftEditor(initial: ShiftForm, subject: Subject) {
   const { t } = useTranslation();
-  const { haptics } = useServices();
+  const { haptics, clock } = useServices();
   const format = useFormat();
   const store = useRecordStore();
   const toast = useToast();
@@ -34,8 +34,10 @@ export function useShiftEditor(initial: ShiftForm, subject: Subject) {
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const { saved } = subject;
-  // A day that has not come cannot have been worked.
-  const isPlan = saved ? subject.planned === true : form.watch('date') > today;
+  const isToCome = subject.onChosenDay
+    ? preview.shift.start > clock.now()
+    : form.watch('date') > today;
+  const isPlan = saved ? subject.planned === true : isToCome;
 
   function submit(
     doneText: 'editor.saved' | 'planned.saved',

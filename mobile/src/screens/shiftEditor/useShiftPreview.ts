@@ -1,13 +1,11 @@
 import { priceShifts } from '@shiftworth/pay';
-import {
-  findShiftProblem,
-  jobOf,
-  type ShiftProblem,
-} from '@shiftworth/records';
+import { jobOf, type ShiftProblem } from '@shiftworth/records';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useShiftsToPrice } from '../../hooks/useShiftsToPrice';
 import { useSlot } from '../../hooks/useSlot';
 import { useServices } from '../../providers/ServicesProvider';
+import { hasRate } from '../../store/canBePriced';
+import { findProblemBeside } from '../../store/checkShift';
 import { ShiftRefusal } from '../../store/ShiftRefusal';
 import { jobsSlot, openShiftSlot } from '../../store/slots';
 import { daysInReach } from './form/daysInReach';
@@ -27,9 +25,9 @@ export function useShiftPreview(values: ShiftForm, subject: Subject) {
   const others = (stored ?? []).filter(({ id }) => id !== subject.id);
   const neighbours = others.concat(openShift ?? []);
   const shift = shiftFromForm(values, subject, neighbours);
-  const problem = findShiftProblem(shift, neighbours, now);
+  const problem = findProblemBeside(shift, others, openShift, now);
   const priced =
-    job && stored && !problem
+    job && hasRate([job], shift) && stored && !problem
       ? priceShifts([job], [...others, shift], now)
       : [];
   return {

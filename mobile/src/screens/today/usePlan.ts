@@ -1,8 +1,8 @@
 import { addDays, MINUTE } from '@shiftworth/pay';
 import {
   isAbsence,
-  isDueAt,
   jobOf,
+  planDueAt,
   planOf,
   type Shift,
 } from '@shiftworth/records';
@@ -41,7 +41,7 @@ export function usePlan(openShift: Shift | null) {
   return {
     error,
     /** What clocking in now would take over. */
-    due: openShift ? undefined : others.find(plan => isDueAt(plan, now)),
+    due: openShift ? undefined : planDueAt(others, now),
     next: others.find(plan => !isOver(plan) && !isAbsence(plan.type)),
     unconfirmed: others.filter(isOver),
   };

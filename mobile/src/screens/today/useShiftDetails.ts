@@ -24,6 +24,13 @@ export function useShiftDetails(
   const store = useRecordStore();
   const attempt = useAttempt();
   const [entered, setEntered] = useState<Partial<ShiftDetails>>({});
+  // What was entered belongs to one shift, whether a clock-out or a restore brings the next.
+  const [enteredFor, setEnteredFor] = useState(openShift?.id);
+  if (enteredFor !== openShift?.id) {
+    setEnteredFor(openShift?.id);
+    setEntered({});
+  }
+
   const base = openShift ?? (duePlan?.jobId === job.id ? duePlan : undefined);
   // A rate chosen before clocking in may since have gone, with its job or with premium.
   const chosenRate = choosableRates(job, useToday(), useIsPremium()).find(
@@ -44,5 +51,5 @@ export function useShiftDetails(
     }
   }
 
-  return { details, changeDetails, resetDetails: () => setEntered({}) };
+  return { details, changeDetails };
 }

@@ -42,11 +42,7 @@ export function useTimeClock(job: Job) {
   const openShift = useSlot(openShiftSlot);
   const plan = usePlan(openShift);
   useJobOfDuePlan(plan.due);
-  const { details, changeDetails, resetDetails } = useShiftDetails(
-    job,
-    openShift,
-    plan.due,
-  );
+  const { details, changeDetails } = useShiftDetails(job, openShift, plan.due);
   const [question, setQuestion] = useState<TimeQuestion>();
   const [justFinished, setJustFinished] = useState<Shift>();
 
@@ -60,7 +56,6 @@ export function useTimeClock(job: Job) {
     async end(at) {
       const finished = await clockOut(store, details, at);
       if (finished) {
-        resetDetails();
         setJustFinished(finished);
       }
     },
@@ -90,9 +85,9 @@ export function useTimeClock(job: Job) {
     changeDetails,
     punch: (punch: Punch) => attempt(() => punchOrAskWhen(punch)),
     punchAt,
-    discard: () => attempt(() => discardOpenShift(store).then(resetDetails)),
+    discard: () => attempt(() => discardOpenShift(store)),
     setCalledIn: (calledIn: boolean) =>
-      attempt(() => setCalledIn(store, details, calledIn).then(resetDetails)),
+      attempt(() => setCalledIn(store, details, calledIn)),
     setBreakPaid: (paid: boolean) => attempt(() => setBreakPaid(store, paid)),
     question,
     askWhen: (punch: Punch) => setQuestion({ punch }),

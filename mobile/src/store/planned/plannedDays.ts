@@ -1,5 +1,6 @@
 import { isWithin } from '@shiftworth/pay';
 import {
+  restOfPlan,
   shiftsOverlap,
   type Instant,
   type LocalDate,
@@ -25,10 +26,7 @@ export async function planShift(
   await checkShift(draft, shift, now);
   const planned = await draft.readAll(daysAround(shift).map(plannedDaySlot));
   refuseOverlap(shift, planned.flat(), now);
-  await reviseDay(draft, storageDayOf(shift.start), shifts => [
-    ...shifts,
-    shift,
-  ]);
+  await filePlan(draft, shift);
 }
 
 /** Resolves to whether the shift was there. */
@@ -57,7 +55,7 @@ export async function unplanWhere(
   }
 }
 
-/** Worked shifts take the place of any plans that they overlap. */
+/** Worked shifts take the place of the plans they cover, and shorten those they only run into. */
 export async function takeOverPlans(
   draft: Draft,
   worked: Shift[],
@@ -66,8 +64,18 @@ export async function takeOverPlans(
   const byDay = byStorageDay(worked);
   for (const plan of await plannedAround(draft, worked)) {
     const near = daysAround(plan).flatMap(day => byDay.get(day) ?? []);
-    if (near.some(shift => shiftsOverlap(plan, shift, now))) {
+    const rest = near.reduce<Shift | null>(
+      (left, shift) =>
+        left && shiftsOverlap(left, shift, now)
+          ? restOfPlan(left, shift)
+          : left,
+      plan,
+    );
+    if (rest !== plan) {
       await unplanShift(draft, plan);
+      if (rest) {
+        await filePlan(draft, rest);
+      }
     }
   }
 }
@@ -109,6 +117,10 @@ async function plannedAround(
     isWithin(day, range),
   );
   return (await reader.readAll(days.map(plannedDaySlot))).flat();
+}
+
+function filePlan(draft: Draft, plan: Shift) {
+  return reviseDay(draft, storageDayOf(plan.start), plans => [...plans, plan]);
 }
 
 async function reviseDay(

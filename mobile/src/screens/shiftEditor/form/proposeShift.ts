@@ -2,12 +2,12 @@ import { v4 as newId } from 'uuid';
 import { addDays, datesIn, localDateOf, MINUTE } from '@shiftworth/pay';
 import {
   choosableRates,
-  findShiftProblem,
   jobOf,
   type Job,
   type LocalDate,
   type Shift,
 } from '@shiftworth/records';
+import { findProblemBeside } from '../../../store/checkShift';
 import type { RecordStore } from '../../../store/core/recordStore';
 import { latestShift } from '../../../store/latestShift';
 import { shiftSlotsFor } from '../../../store/shiftDays';
@@ -87,7 +87,7 @@ async function latestFreeDay(
     const shift = shiftFromForm({ ...form, date }, subject, neighbours);
     if (
       shift.end <= now &&
-      findShiftProblem(shift, neighbours, now)?.code !== 'overlap'
+      findProblemBeside(shift, days.flat(), open, now)?.code !== 'overlap'
     ) {
       return date;
     }

@@ -12,6 +12,8 @@ export interface Subject {
   saved?: Shift;
   /** The saved shift is a plan. */
   planned?: boolean;
+  /** A new shift that was added on a day of the calendar, not as a past shift. */
+  onChosenDay?: boolean;
 }
 
 /**
