@@ -17,7 +17,8 @@ export function worklets(): Plugin {
           configFile: false,
           compact: false,
           sourceMaps: true,
-          parserOpts: { plugins: ['jsx'] },
+          // Vite's scan for dependencies hands over the app's files with their types still in.
+          parserOpts: { plugins: ['jsx', 'typescript'] },
           plugins: [
             [
               'react-native-worklets/plugin',
