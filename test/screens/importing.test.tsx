@@ -77,7 +77,7 @@ test('a file that names no job goes to the active one', async () => {
 test('from onboarding, a job needs a name and a rate before Today opens', async () => {
   const phone = createPhone();
   await phone.launch();
-  await tap('Import from another app');
+  await tap('Import a file');
   await chooseFile(phone, BARE);
   await tap('Import 2 shifts');
   expectText('Enter a name');

@@ -17,7 +17,7 @@ import { useTask } from '../../hooks/useTask';
 import { FormatProvider } from '../../providers/FormatProvider';
 import { useRecordStore } from '../../providers/StoreProvider';
 import { finishOnboarding } from '../../store/settingsActions';
-import { Button, Column, Hint, Screen, Section, Text } from '../../ui';
+import { Chip, ChipStrip, Hint, Screen, Section, Text } from '../../ui';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -42,6 +42,20 @@ export function OnboardingScreen() {
       <JobFormPages form={form}>
         <Screen title={t('onboarding.title')} footer={footer}>
           <Text color="muted">{t('onboarding.intro')}</Text>
+          <ChipStrip>
+            <Chip
+              glyph={CloudDownload}
+              label={t('onboarding.restore')}
+              onPress={() => navigation.navigate('Restore')}
+            />
+            <Chip
+              glyph={FileInput}
+              label={t('onboarding.import')}
+              onPress={() =>
+                navigation.navigate('Import', { currency: settings.currency })
+              }
+            />
+          </ChipStrip>
           <JobNameField />
           <JobPayFields />
           <Section title={t('job.rules')}>
@@ -52,22 +66,6 @@ export function OnboardingScreen() {
             value={settings.currency}
             onChange={currency => setSettings({ ...settings, currency })}
           />
-          <Column gap="xxs">
-            <Button
-              look="plain"
-              glyph={FileInput}
-              label={t('onboarding.import')}
-              onPress={() =>
-                navigation.navigate('Import', { currency: settings.currency })
-              }
-            />
-            <Button
-              look="plain"
-              glyph={CloudDownload}
-              label={t('onboarding.restore')}
-              onPress={() => navigation.navigate('Restore')}
-            />
-          </Column>
         </Screen>
       </JobFormPages>
     </FormatProvider>
