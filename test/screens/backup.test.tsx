@@ -190,3 +190,18 @@ test('a restore that had to wait for a connection asks again', async () => {
   await tap('Replace my records');
   expectText('Backup restored');
 });
+
+test('a note typed for a shift goes when a restore replaces that shift', async () => {
+  const phone = await subscriber();
+  await phone.wait(MINUTE);
+  await tap('Clock in');
+  await fill('Note', 'Stocktake');
+  await tap('Settings');
+  await tap('Backup and restore');
+  await tap('Restore');
+  await tap('16 Mar 2026 at 09:01');
+  await tap('Replace my records');
+  expect(
+    screen.getByLabelText('Note', { includeHiddenElements: true }),
+  ).toHaveDisplayValue('');
+});
