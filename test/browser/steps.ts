@@ -13,6 +13,8 @@ export async function pick(page: Page, field: string, value: string) {
   await tap(page, field);
   await page.locator('dialog input').fill(value);
   await page.locator('dialog').getByText('Done').click();
+  // The page takes no typing until the dialog has gone.
+  await page.locator('dialog').waitFor({ state: 'detached' });
 }
 
 /** Stops the app's clock at a time on Monday 16 March 2026. Timers keep running. */
