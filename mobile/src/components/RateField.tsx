@@ -21,15 +21,13 @@ export function RateField({ job, date, savedRateId, value, onChange }: Props) {
   const rates = job.rates.filter(
     rate => choosable.includes(rate) || rate.id === savedRateId,
   );
+  // A restore can take the chosen rate away while this field is on screen.
+  const isListed = rates.some(({ id }) => id === value);
   return (
     rates.length > 1 && (
       <SelectField
         label={t('shift.rate')}
-        hint={
-          rates.some(({ id }) => id === value)
-            ? format.jobPay(job, date, value)
-            : undefined
-        }
+        hint={isListed ? format.jobPay(job, date, value) : undefined}
         options={rates.map(({ id, label }) => ({
           value: id,
           label: label || t('shift.baseRate'),

@@ -34,6 +34,7 @@ export function useShiftEditor(initial: ShiftForm, subject: Subject) {
   const leave = useLeaveGuard(form.formState.isDirty);
 
   const { saved } = subject;
+  // Added as a past shift, any time today is taken at the user's word.
   const isToCome = subject.onChosenDay
     ? preview.shift.start > clock.now()
     : form.watch('date') > today;

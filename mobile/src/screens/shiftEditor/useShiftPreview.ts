@@ -26,6 +26,7 @@ export function useShiftPreview(values: ShiftForm, subject: Subject) {
   const neighbours = others.concat(openShift ?? []);
   const shift = shiftFromForm(values, subject, neighbours);
   const problem = findProblemBeside(shift, others, openShift, now);
+  // A restore can take the job or its rate away while the editor is open.
   const priced =
     job && hasRate([job], shift) && stored && !problem
       ? priceShifts([job], [...others, shift], now)
